@@ -1,0 +1,27 @@
+/** Each value is both the PostScript name (iOS) and the file name (Android), so no style sets `fontWeight`. */
+export const fontFamilies = {
+  display: 'Fraunces-SemiBold',
+  regular: 'Figtree-Regular',
+  semibold: 'Figtree-SemiBold',
+};
+
+export const typography = {
+  display: { fontFamily: fontFamilies.display, fontSize: 38, lineHeight: 46 },
+  title: { fontFamily: fontFamilies.display, fontSize: 30, lineHeight: 36 },
+  heading: { fontFamily: fontFamilies.display, fontSize: 21, lineHeight: 27 },
+  subheading: {
+    fontFamily: fontFamilies.display,
+    fontSize: 18,
+    lineHeight: 24,
+  },
+  bodyLarge: { fontFamily: fontFamilies.regular, fontSize: 17, lineHeight: 26 },
+  body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
+  bodyStrong: {
+    fontFamily: fontFamilies.semibold,
+    fontSize: 16,
+    lineHeight: 22,
+  },
+  control: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
+};
