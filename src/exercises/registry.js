@@ -1,0 +1,29 @@
+import { moduleLoadersByKind } from './definitions';
+
+/**
+ * @typedef {object} ExerciseDefinition
+ * @property {string} id Equal to the catalog's `assetRef`.
+ * @property {string} kind
+ * @property {Function} Engine Component with props `{ part, onComplete }`. It
+ *   keeps its own state, so remounting it restarts the part.
+ * @property {object[]} thumbnail Scene shown in the grid.
+ * @property {object[]} parts Engine input, played in order. The player reads
+ *   only `id` and the optional `symbol`, which labels the part's tile.
+ */
+
+export const exerciseKinds = Object.keys(moduleLoadersByKind);
+
+/** `{ id, kind }` of every bundled exercise. Evaluates no definition module. */
+export const exerciseSummaries = exerciseKinds.flatMap(kind =>
+  Object.keys(moduleLoadersByKind[kind]).map(id => ({ id, kind })),
+);
+
+const moduleLoaders = Object.assign({}, ...Object.values(moduleLoadersByKind));
+
+/**
+ * Evaluates the definition's module on first use.
+ * @returns {ExerciseDefinition | undefined}
+ */
+export function loadExercise(exerciseId) {
+  return moduleLoaders[exerciseId]?.().definition;
+}

@@ -1,0 +1,7 @@
+export {
+  bellSounds,
+  drumSounds,
+  shakerSounds,
+  woodTapSound,
+} from './soundNames';
+export { useSounds } from './useSounds';
