@@ -1,0 +1,14 @@
+import { memo } from 'react';
+import { Canvas } from './Canvas';
+import { Sprites } from './SpriteGroup';
+
+function CutoutView({ scene, style }) {
+  return (
+    <Canvas viewBox="-72 -108 144 108" style={style}>
+      <Sprites scene={scene} />
+    </Canvas>
+  );
+}
+
+/** The objects of `scene` with no backdrop, standing on the bottom edge. A 4:3 `style` fits exactly. */
+export const Cutout = memo(CutoutView);

@@ -1,0 +1,3 @@
+export { Cutout } from './Cutout';
+export { Scene } from './Scene';
+export { Sprites } from './SpriteGroup';
