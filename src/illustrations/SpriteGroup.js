@@ -3,7 +3,8 @@ import { palette } from '../theme';
 import * as sprites from './sprites';
 
 function PlacedSprite({ placement }) {
-  const Sprite = sprites[placement.sprite];
+  const { sprite } = placement;
+  const Sprite = typeof sprite === 'string' ? sprites[sprite] : sprite;
   // The server's catalog can name a sprite that this app version does not bundle.
   if (!Sprite) {
     return null;
@@ -29,6 +30,7 @@ function PlacedSprite({ placement }) {
 
 /**
  * Draws `scene`, a back-to-front list of placements, as an SVG group.
+ * A placement's `sprite` is a library name or a component.
  * The origin is the center of the tabletop and y is negative upward.
  */
 export function Sprites({ scene }) {

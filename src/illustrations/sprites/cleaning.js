@@ -13,11 +13,7 @@ export function Sponge({ color = palette.yellow }) {
         rx={3.5}
         color={color}
       />
-      <Dots
-        points="-6,-8 1,-7.500 -3,-3.500"
-        fill={color.shade}
-        diameter={2.6}
-      />
+      <Dots points="-6,-8 1,-7.5 -3,-3.5" fill={color.shade} diameter={2.6} />
     </>
   );
 }
@@ -28,7 +24,7 @@ export function FoldedCloth({ color = palette.blue }) {
       <Rect x={-20} y={-7} width={40} height={7} rx={3.5} fill={color.shade} />
       <ShadedRect x={-20} y={-14} width={40} height={8} rx={4} color={color} />
       <Path
-        d="M-13-14h2.500v14h-2.500zM-8.500-14h1.500v14h-1.500z"
+        d="M-13-14h2.5v14h-2.5zM-8.5-14h1.5v14h-1.5z"
         fill={palette.cream.base}
         opacity={0.85}
       />
@@ -41,7 +37,7 @@ export function SoapBar({ color = palette.pink }) {
     <>
       <ShadedRect x={-15} y={-15} width={30} height={15} rx={6} color={color} />
       <Stroke
-        d="M-9-10.500h9"
+        d="M-9-10.5h9"
         stroke={palette.cream.base}
         width={2}
         opacity={0.8}
@@ -54,7 +50,7 @@ export function ScrubBrush({ color = palette.wood }) {
   return (
     <>
       <Stroke
-        d="M-16-11l-2 9.500M-11-11l-1.200 9.500M-5.500-11l-.5 9.500M0-11v9.500M5.500-11l.5 9.500M11-11l1.200 9.500M16-11l2 9.500"
+        d="M-16-11l-2 9.5M-11-11l-1.2 9.5M-5.5-11l-.5 9.5M0-11v9.5M5.5-11l.5 9.5M11-11l1.2 9.5M16-11l2 9.5"
         stroke={palette.yellow.shade}
         width={2.6}
       />
@@ -135,7 +131,7 @@ export function HangingTowel({ color = palette.green }) {
       <Rect x={-13} y={-62} width={30} height={48} rx={3} fill={color.shade} />
       <ShadedRect x={-17} y={-66} width={32} height={45} rx={3} color={color} />
       <Path
-        d="M-17-33h32v3h-32zM-17-28h32v1.500h-32z"
+        d="M-17-33h32v3h-32zM-17-28h32v1.5h-32z"
         fill={palette.cream.base}
       />
     </>

@@ -57,7 +57,7 @@ export function Basin({ color = palette.steel }) {
       <Ellipse cy={-26} rx={43} ry={8} fill={color.shade} />
       <Ellipse cy={-26} rx={38} ry={5.5} fill={palette.water.base} />
       <Stroke
-        d="M-24-26h12M4-24.500h16"
+        d="M-24-26h12M4-24.5h16"
         stroke={palette.white.base}
         width={1.4}
         opacity={0.8}
@@ -104,7 +104,7 @@ export function Flowerpot({ color = palette.clay }) {
         rx={2.5}
         color={color}
       />
-      <Path d="M-15-23h30l-.3 2h-29.400z" fill={color.shade} />
+      <Path d="M-15-23h30l-.3 2h-29.4z" fill={color.shade} />
     </>
   );
 }
@@ -162,7 +162,7 @@ export function CardboardBox({ color = palette.wood }) {
         rx={1.5}
         fill={palette.cream.base}
       />
-      <Stroke d="M-21-13h14M-21-9.500h8" stroke={color.shade} width={1.4} />
+      <Stroke d="M-21-13h14M-21-9.5h8" stroke={color.shade} width={1.4} />
     </>
   );
 }

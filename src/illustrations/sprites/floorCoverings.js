@@ -15,7 +15,7 @@ export function Mat({ color = palette.green }) {
         d="M-50-21h100l10 14h-120z"
         stroke={palette.cream.base}
         width={1.2}
-        strokeDasharray="3 3.500"
+        strokeDasharray="3 3.5"
         opacity={0.7}
       />
     </>
@@ -86,7 +86,7 @@ export function Quilt({ color = palette.pink }) {
       <Rect x={-66} y={-6} width={132} height={6} rx={3} fill={color.shade} />
       <Path d="M-48-28h96l18 24h-132z" fill={color.base} />
       <Path
-        d="M-28.800-28h19.200l-1 7h-21.400zM9.600-28h19.200l3.200 7h-21.400zM-53.200-21h21.200l-3.600 8h-23.600zM-10.600-21h21.200l1.200 8h-23.600zM32-21h21.200l6 8h-23.600zM-35.600-13h23.800l-1.400 9h-26.400zM11.800-13h23.800l4 9h-26.400z"
+        d="M-28.8-28h19.2l-1 7h-21.4zM9.6-28h19.2l3.2 7h-21.4zM-53.2-21h21.2l-3.6 8h-23.6zM-10.6-21h21.2l1.2 8h-23.6zM32-21h21.2l6 8h-23.6zM-35.6-13h23.8l-1.4 9h-26.4zM11.8-13h23.8l4 9h-26.4z"
         fill={palette.cream.base}
         opacity={0.7}
       />

@@ -19,7 +19,7 @@ export function Shoe({ color = palette.red }) {
         fill={palette.cream.base}
       />
       <Stroke
-        d="M-4-20l4-3M0-16l4-3.500"
+        d="M-4-20l4-3M0-16l4-3.5"
         stroke={palette.cream.base}
         width={1.7}
       />
@@ -141,7 +141,7 @@ export function Footprint({ color = palette.clay }) {
       />
       <Circle cx={-5} cy={-32} r={3.2} fill={color.base} />
       <Dots
-        points="1,-32.500 5.200,-30.700 8.500,-27.500"
+        points="1,-32.5 5.2,-30.7 8.5,-27.5"
         fill={color.base}
         diameter={3.6}
       />

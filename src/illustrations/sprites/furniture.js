@@ -21,7 +21,7 @@ export function Chair({ color = palette.wood }) {
         stroke={color.shade}
         width={4.5}
       />
-      <Stroke d="M-15-57l1.500 15" stroke={color.base} width={7} />
+      <Stroke d="M-15-57l1.5 15" stroke={color.base} width={7} />
       <Rect x={-17} y={-29} width={36} height={6} rx={3} fill={color.base} />
     </>
   );
@@ -75,7 +75,7 @@ export function LowShelf({ color = palette.wood }) {
       />
       <Path d="M-57-68h5v68h-5zM52-68h5v68h-5z" fill={color.shade} />
       <Stroke
-        d="M-56-68.500h112M-55-36.500h110M-55-4.500h110"
+        d="M-56-68.5h112M-55-36.5h110M-55-4.5h110"
         stroke={color.base}
         width={5}
       />
@@ -97,7 +97,7 @@ export function Armchair({ color = palette.clay }) {
         fill={color.shade}
       />
       <Dots
-        points="-13,-60 0,-60 13,-60 -6.500,-50 6.500,-50"
+        points="-13,-60 0,-60 13,-60 -6.5,-50 6.5,-50"
         fill={color.shade}
         diameter={3}
       />

@@ -41,7 +41,7 @@ export function Blossom({ color = palette.pink }) {
   return (
     <>
       <Dots
-        points="0,-16 5.700,-11.900 3.500,-5.100 -3.500,-5.100 -5.700,-11.900"
+        points="0,-16 5.7,-11.9 3.5,-5.1 -3.5,-5.1 -5.7,-11.9"
         fill={color.base}
         diameter={9.2}
       />

@@ -84,7 +84,7 @@ export function OpenDoor({ color = palette.green }) {
         fill={color.shade}
       />
       <Path
-        d="M-17-79l14 3.500v23l-14-1zM-17-39l14-1v25l-14 2.500z"
+        d="M-17-79l14 3.5v23l-14-1zM-17-39l14-1v25l-14 2.5z"
         fill={color.shade}
       />
       <Circle cx={-1} cy={-46} r={2.6} fill={palette.yellow.base} />
@@ -154,11 +154,11 @@ export function PicketGate({ color = palette.cream }) {
     <>
       <Path d="M-30-38h60v5h-60zM-30-15h60v5h-60z" fill={palette.wood.shade} />
       <Path
-        d="M-25-3v-41l5-6 5 6v41zM-11.700-3v-47l5-6 5 6v47zM1.700-3v-47l5-6 5 6v47zM15-3v-41l5-6 5 6v41z"
+        d="M-25-3v-41l5-6 5 6v41zM-11.7-3v-47l5-6 5 6v47zM1.7-3v-47l5-6 5 6v47zM15-3v-41l5-6 5 6v41z"
         fill={color.base}
       />
       <Path
-        d="M-18-3v-44.600l3 3.600v41zM-4.700-3v-50.600l3 3.600v47zM8.700-3v-50.600l3 3.600v47zM22-3v-44.600l3 3.600v41z"
+        d="M-18-3v-44.6l3 3.6v41zM-4.7-3v-50.6l3 3.6v47zM8.7-3v-50.6l3 3.6v47zM22-3v-44.6l3 3.6v41z"
         fill={color.shade}
       />
       <ShadedRect

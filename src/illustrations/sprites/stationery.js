@@ -33,14 +33,14 @@ export function OpenBook({ color = palette.red }) {
         d="M0-45q-16-9-38-5v44q22-3 38 4 16-7 38-4v-44q-22-4-38 5z"
         fill={palette.cream.base}
       />
-      <Path d="M0-45l5-2.400v43.600l-5 1.800z" fill={palette.cream.shade} />
+      <Path d="M0-45l5-2.4v43.6l-5 1.8z" fill={palette.cream.shade} />
       <Circle cx={-25} cy={-37} r={5.5} fill={palette.yellow.base} />
       <Path
         d="M-33-13l9-15 5 7 5-11 9 21q-13-4-28-2z"
         fill={palette.green.base}
       />
       <Stroke
-        d="M11-38q10-3 21-3M11-30q10-3 21-3M11-22q10-3 21-3M11-14q6-2 13-2.500"
+        d="M11-38q10-3 21-3M11-30q10-3 21-3M11-22q10-3 21-3M11-14q6-2 13-2.5"
         stroke={palette.steel.shade}
         width={1.8}
       />
@@ -70,7 +70,7 @@ export function BookStack({ color = palette.blue }) {
         fill={palette.yellow.base}
       />
       <Path
-        d="M-21-9h49v6h-49zM-23-20h43v5h-43zM-19-30.500h39v5h-39z"
+        d="M-21-9h49v6h-49zM-23-20h43v5h-43zM-19-30.5h39v5h-39z"
         fill={palette.cream.base}
       />
     </>
@@ -82,7 +82,14 @@ export function Card({ color = palette.cream }) {
   return (
     <>
       <Rect x={-20} y={-54} width={40} height={54} rx={4} fill={color.shade} />
-      <Rect x={-20} y={-54} width={37.5} height={52} rx={4} fill={color.base} />
+      <Rect
+        x={-19.2}
+        y={-53.2}
+        width={36.6}
+        height={51}
+        rx={3.4}
+        fill={color.base}
+      />
     </>
   );
 }
@@ -113,9 +120,22 @@ export function LetterCard({ color = palette.pink, text }) {
 export function Paper({ color = palette.cream }) {
   return (
     <>
-      <Path d="M-36-60h74v60h-74z" fill={color.shade} />
-      <Path d="M-38-62h73v49l-11 11h-62z" fill={color.base} />
-      <Path d="M35-13l-11 11v-11z" fill={palette.wood.base} opacity={0.6} />
+      <Rect
+        x={-38}
+        y={-62}
+        width={76}
+        height={62}
+        rx={1.5}
+        fill={color.shade}
+      />
+      <Rect
+        x={-37.2}
+        y={-61.2}
+        width={72.6}
+        height={59}
+        rx={1}
+        fill={color.base}
+      />
     </>
   );
 }
@@ -166,10 +186,7 @@ export function PaintPot({ color = palette.blue }) {
 export function Crayon({ color = palette.red }) {
   return (
     <>
-      <Path
-        d="M-5 0v-33h1.500l2.500-11h2l2.500 11h1.500v33z"
-        fill={color.base}
-      />
+      <Path d="M-5 0v-33h1.5l2.5-11h2l2.5 11h1.5v33z" fill={color.base} />
       <Path
         d="M-1.5-41.8l.5-2.2h2l2.5 11h1.5v33h-3v-33h-1.5z"
         fill={color.shade}

@@ -20,7 +20,8 @@ export function Bowl({ color = palette.blue }) {
 export function Pitcher({ color = palette.cream }) {
   return (
     <>
-      <Stroke d="M-14-43c-19-3-19 25-2 26" stroke={color.shade} width={5} />
+      <Stroke d="M-14-43c-19-3-19 25-2 26" stroke={color.shade} width={5.5} />
+      <Stroke d="M-15-44c-19-3-19 27-2 28" stroke={color.base} width={3} />
       <Path
         d="M-14-52h35l-8 11c3 8 7 15 7 26 0 10-5 15-11 15h-18c-6 0-11-5-11-15 0-14 7-22 6-37z"
         fill={color.base}
@@ -50,9 +51,9 @@ export function Glass({ color = palette.water }) {
         fill={palette.white.base}
         opacity={0.85}
       />
-      <Path d="M-10-19h20l-1.700 16h-16.600z" fill={color.base} />
+      <Path d="M-10-19h20l-1.7 16h-16.6z" fill={color.base} />
       <Path d="M5-19h5l-1.7 16h-5z" fill={color.shade} />
-      <Stroke d="M-7.500-28l1.200 18" stroke={palette.white.base} width={2.4} />
+      <Stroke d="M-7.5-28l1.2 18" stroke={palette.white.base} width={2.4} />
     </>
   );
 }
@@ -62,7 +63,7 @@ export function Cup({ color = palette.steel }) {
   return (
     <>
       <Path
-        d="M-13-28h26l-2.500 24q-.5 4-4.500 4h-12q-4 0-4.500-4z"
+        d="M-13-28h26l-2.5 24q-.5 4-4.5 4h-12q-4 0-4.5-4z"
         fill={color.base}
       />
       <Path
@@ -78,7 +79,7 @@ export function Cup({ color = palette.steel }) {
         fill={color.shade}
       />
       <Stroke
-        d="M-8-22l1.200 14"
+        d="M-8-22l1.2 14"
         stroke={palette.white.base}
         width={2}
         opacity={0.55}
@@ -132,8 +133,8 @@ export function Fork({ color = palette.steel }) {
   return (
     <>
       <Stroke d="M0-2v-32" stroke={color.shade} width={4} />
-      <Stroke d="M-5.700-51v10M0-51v10" stroke={color.base} width={2.6} />
-      <Stroke d="M5.700-51v10" stroke={color.shade} width={2.6} />
+      <Stroke d="M-5.7-51v10M0-51v10" stroke={color.base} width={2.6} />
+      <Stroke d="M5.7-51v10" stroke={color.shade} width={2.6} />
       <Path d="M-7-42h14c0 14-14 14-14 0z" fill={color.base} />
       <Path
         d="M4-42h3c0 8-4.6 11.4-8.5 10.3c2.9-.9 5.5-4.3 5.5-10.3z"
@@ -148,7 +149,7 @@ export function Ladle({ color = palette.steel }) {
   return (
     <>
       <Stroke d="M12-16v-42c0-9 10-9 10-2" stroke={color.shade} width={3.6} />
-      <Path d="M-16-16h30c0 21.300-30 21.300-30 0z" fill={color.base} />
+      <Path d="M-16-16h30c0 21.3-30 21.3-30 0z" fill={color.base} />
       <Path
         d="M7-16h7c0 12.3-10 17.5-18.5 15.6c6.2-1.4 11.5-6.6 11.5-15.6z"
         fill={color.shade}
@@ -174,7 +175,7 @@ export function MeasuringCup({ color = palette.yellow }) {
         fill={color.shade}
       />
       <Stroke
-        d="M-11-15h7M-10.500-11h4M-10-7h6"
+        d="M-11-15h7M-10.5-11h4M-10-7h6"
         stroke={palette.cream.base}
         width={1.5}
       />

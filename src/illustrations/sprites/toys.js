@@ -103,7 +103,7 @@ export function Drum({ color = palette.red }) {
         width={1.6}
       />
       <Stroke
-        d="M-24.500-6.500c4 6.500 45 6.500 49 0"
+        d="M-24.5-6.5c4 6.5 45 6.5 49 0"
         stroke={palette.wood.base}
         width={3.5}
       />
@@ -169,7 +169,7 @@ export function TeddyBear({ color = palette.walnut }) {
       <Dots points="-14,-54" fill={color.base} diameter={14} />
       <Dots points="14,-54" fill={color.shade} diameter={14} />
       <Dots
-        points="-14.500,-54.500 14.500,-54.500"
+        points="-14.5,-54.5 14.5,-54.5"
         fill={palette.wood.base}
         diameter={6.5}
       />
@@ -185,7 +185,7 @@ export function TeddyBear({ color = palette.walnut }) {
         diameter={3.4}
       />
       <Stroke
-        d="M-2.500-36q2.500 1.500 5 0"
+        d="M-2.5-36q2.5 1.5 5 0"
         stroke={palette.charcoal.shade}
         width={1}
       />
