@@ -1,0 +1,61 @@
+from uuid import UUID
+
+from sqlalchemy import text, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from littleshelf.auth.context import MemberContext
+from littleshelf.families.models import Family
+from littleshelf.inbox.models import InboxItem
+from littleshelf.observations.models import Observation
+from littleshelf.records import InaccessibleRecordError, get_record
+
+INSERT_OBSERVATION_ITEMS = text("""
+    INSERT INTO inbox_items
+        (family_id, id, recipient_id, type, target_ref, actor_id, child_id, read, created_at)
+    SELECT family_id, gen_random_uuid(), user_id, 'observation', :target_ref, :actor_id,
+        :child_id, false, now()
+    FROM members
+    WHERE family_id = :family_id AND user_id <> :actor_id
+""")
+
+
+async def notify_observation_created(session: AsyncSession, *, observation: Observation) -> None:
+    """Add an inbox item for every member except the author, in one statement."""
+    await session.execute(
+        INSERT_OBSERVATION_ITEMS,
+        {
+            "family_id": observation.family_id,
+            "target_ref": str(observation.id),
+            "actor_id": observation.author_id,
+            "child_id": observation.child_id,
+        },
+    )
+
+
+async def notify_member_joined(session: AsyncSession, *, family: Family, user_id: UUID) -> None:
+    session.add(
+        InboxItem(
+            family_id=family.id,
+            recipient_id=family.owner_id,
+            type="member_joined",
+            target_ref=str(user_id),
+            actor_id=user_id,
+        )
+    )
+    await session.flush()
+
+
+async def update_inbox_item(context: MemberContext, *, item_id: UUID, read: bool) -> InboxItem:
+    item = await get_record(context, InboxItem, item_id)
+    if item.recipient_id != context.user_id:
+        raise InaccessibleRecordError(InboxItem, item_id)
+    item.read = read
+    return item
+
+
+async def mark_all_items_read(context: MemberContext) -> None:
+    await context.session.execute(
+        update(InboxItem)
+        .filter_by(family_id=context.family_id, recipient_id=context.user_id, read=False)
+        .values(read=True)
+    )

@@ -1,0 +1,24 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+
+from littleshelf.auth.context import MemberContext
+from littleshelf.catalog.schemas import Activity
+from littleshelf.children.access import get_writable_child
+from littleshelf.readiness.models import ReadinessMark, ReadinessValue
+
+
+async def set_readiness(
+    context: MemberContext, *, child_id: UUID, activity: Activity, value: ReadinessValue
+) -> ReadinessMark:
+    await get_writable_child(context, child_id)
+    unique_key = {"family_id": context.family_id, "child_id": child_id, "activity_id": activity.id}
+    changes = {"value": value, "updated_at": datetime.now(UTC)}
+    result = await context.session.execute(
+        insert(ReadinessMark)
+        .values(**unique_key, **changes)
+        .on_conflict_do_update(index_elements=list(unique_key), set_=changes)
+        .returning(ReadinessMark)
+    )
+    return result.scalar_one()

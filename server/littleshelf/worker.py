@@ -1,0 +1,68 @@
+"""The Celery application and the registry of background work.
+
+The API never talks to the broker. It commits jobs to the outbox, and Celery beat has the workers
+drain it.
+"""
+
+import asyncio
+from collections.abc import Awaitable, Callable
+from datetime import timedelta
+
+from celery import Celery
+
+from littleshelf.auth import tasks as auth_tasks
+from littleshelf.catalog.loader import load_catalog
+from littleshelf.idempotency import tasks as idempotency_tasks
+from littleshelf.outbox.runner import JobHandler, run_due_jobs
+from littleshelf.runtime import Runtime, Services, create_runtime
+from littleshelf.settings import Settings
+from littleshelf.storage import tasks as storage_tasks
+
+PeriodicTask = Callable[[Runtime], Awaitable[None]]
+
+JOB_HANDLERS: dict[str, JobHandler] = {
+    **storage_tasks.JOB_HANDLERS,
+}
+
+
+async def drain_outbox(runtime: Runtime) -> None:
+    await run_due_jobs(runtime, JOB_HANDLERS)
+
+
+PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
+    drain_outbox: timedelta(seconds=2),
+    auth_tasks.delete_expired_credentials: timedelta(hours=1),
+    idempotency_tasks.delete_expired_keys: timedelta(hours=1),
+}
+
+
+def create_celery_app(settings: Settings, services: Services) -> Celery:
+    catalog = load_catalog(settings.content_directory)
+    celery_app = Celery("littleshelf", broker=settings.broker_url)
+    celery_app.conf.update(
+        task_ignore_result=True, worker_prefetch_multiplier=1, broker_connection_max_retries=None
+    )
+
+    async def run_with_runtime(task: PeriodicTask) -> None:
+        # Pooled connections belong to one event loop, and each run has its own loop.
+        runtime = create_runtime(settings, services, catalog)
+        try:
+            await task(runtime)
+        finally:
+            await runtime.database.close()
+
+    def register_task(task: PeriodicTask, interval: timedelta) -> None:
+        @celery_app.task(name=task.__name__, shared=False)
+        def run_task() -> None:
+            asyncio.run(run_with_runtime(task))
+
+        # Messages expire, so that workers do not replay a backlog of ticks after an outage.
+        celery_app.conf.beat_schedule[task.__name__] = {
+            "task": task.__name__,
+            "schedule": interval,
+            "options": {"expires": 5 * interval.total_seconds()},
+        }
+
+    for task, interval in PERIODIC_TASK_INTERVALS.items():
+        register_task(task, interval)
+    return celery_app
