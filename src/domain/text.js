@@ -1,0 +1,43 @@
+// PostgreSQL stores neither NUL nor the unpaired surrogate of a split emoji.
+const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
+
+/** Returns `text` as the server stores it. */
+export const cleanText = text => text.replace(UNSTORABLE_CHARACTERS, '').trim();
+
+/** Counts Unicode code points after trimming, as the server does. */
+export const countCharacters = text => Array.from(cleanText(text)).length;
+
+/** Returns 'required', 'tooLong', or null when the length is within `limit`. */
+export function validateText(text, limit) {
+  const characterCount = countCharacters(text);
+  if (characterCount < limit.min) {
+    return 'required';
+  }
+  return characterCount > limit.max ? 'tooLong' : null;
+}
+
+/** Removes the differences that search ignores: case, accents and apostrophe style. */
+export const normalizeSearchText = text =>
+  text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(CURLY_APOSTROPHES, "'")
+    .toLowerCase();
+
+export const parseSearchTerms = query =>
+  normalizeSearchText(query ?? '')
+    .split(/\s+/)
+    .filter(Boolean);
+
+/** Returns a function that normalizes `getText(record)` once per record object. */
+export function createSearchTextCache(getText) {
+  const searchTexts = new WeakMap();
+  return record => {
+    if (!searchTexts.has(record)) {
+      searchTexts.set(record, normalizeSearchText(getText(record)));
+    }
+    return searchTexts.get(record);
+  };
+}

@@ -1,0 +1,74 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  RECENT_OBSERVATION_DAYS,
+  addDays,
+  getHazardWarnings,
+  getSuggestions,
+  getWeekStart,
+} from '../../domain';
+import { selectObservationWeeks } from '../optimistic/observations';
+import {
+  selectAllReadinessMarks,
+  selectAllShelfItems,
+} from '../optimistic/shelf';
+import { NO_RECORDS } from '../weekPartitions';
+import { selectChildById, selectChildren } from './childSelectors';
+import { selectActivities, selectActivityById } from './contentSelectors';
+import { selectNow, selectToday } from './deviceSelectors';
+
+// One more day at each end covers authors in other time zones.
+const selectRecentWeekStarts = createSelector([selectToday], today => {
+  const weekStarts = new Set();
+  for (
+    let dayOffset = -RECENT_OBSERVATION_DAYS - 1;
+    dayOffset <= 1;
+    dayOffset += 1
+  ) {
+    weekStarts.add(getWeekStart(addDays(today, dayOffset)));
+  }
+  return Array.from(weekStarts);
+});
+
+const selectRecentObservations = createSelector(
+  [selectObservationWeeks, selectRecentWeekStarts],
+  (weeks, weekStarts) =>
+    weekStarts.flatMap(weekStart => weeks[weekStart] ?? NO_RECORDS),
+);
+
+/** Takes `(state, childId)`. */
+export const selectSuggestions = createSelector(
+  [
+    selectActivities,
+    selectChildById,
+    selectAllReadinessMarks,
+    selectAllShelfItems,
+    selectRecentObservations,
+    selectNow,
+  ],
+  (activities, child, readinessMarks, shelfItems, observations, now) => {
+    if (!child) {
+      return NO_RECORDS;
+    }
+    const belongsToChild = record => record.childId === child.id;
+    return getSuggestions({
+      activities,
+      child,
+      readinessMarks: readinessMarks.filter(belongsToChild),
+      shelfItems: shelfItems.filter(belongsToChild),
+      observations: observations.filter(belongsToChild),
+      now,
+    });
+  },
+);
+
+/** Takes `(state, childId, activityId)`. */
+export const selectHazardWarnings = createSelector(
+  [
+    (state, _childId, activityId) => selectActivityById(state, activityId),
+    selectChildById,
+    selectChildren,
+  ],
+  (activity, child, children) =>
+    activity ? getHazardWarnings(activity, child, children) : NO_RECORDS,
+);

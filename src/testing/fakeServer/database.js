@@ -1,0 +1,50 @@
+/** One family's records, with a change log for GET /sync. */
+export function createDatabase(onChange) {
+  const entries = new Map();
+  let revision = 0;
+
+  function writeEntry(entityType, entityId, record) {
+    revision += 1;
+    entries.set(`${entityType}:${entityId}`, {
+      entityType,
+      entityId,
+      record,
+      revision,
+    });
+    onChange();
+    return record;
+  }
+
+  const listRecords = (entityType, fields = {}) =>
+    Array.from(entries.values())
+      .filter(entry => entry.entityType === entityType && entry.record)
+      .map(entry => entry.record)
+      .filter(record =>
+        Object.entries(fields).every(([name, value]) => record[name] === value),
+      );
+
+  return {
+    listRecords,
+    findRecord: (entityType, fields) => listRecords(entityType, fields)[0],
+    putRecord: (entityType, record) =>
+      writeEntry(entityType, record.id, record),
+    deleteRecord: (entityType, id) => writeEntry(entityType, id, null),
+    /** Removes a record without a trace in the change log, as restoring a backup does. */
+    eraseRecord: (entityType, id) => entries.delete(`${entityType}:${id}`),
+
+    getPage(cursor, pageSize) {
+      const unseenEntries = Array.from(entries.values())
+        .filter(entry => entry.revision > Number(cursor ?? 0))
+        .sort((first, second) => first.revision - second.revision);
+      const changes = unseenEntries.slice(0, pageSize);
+      const remainingCount = unseenEntries.length - changes.length;
+      const hasMore = remainingCount > 0;
+      return {
+        changes,
+        cursor: String(hasMore ? changes.at(-1).revision : revision),
+        hasMore,
+        remainingCount,
+      };
+    },
+  };
+}
