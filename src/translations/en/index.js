@@ -1,0 +1,12 @@
+export { activities } from './activities';
+export { children } from './children';
+export { common } from './common';
+export { errors } from './errors';
+export { guides } from './guides';
+export { materials } from './materials';
+export { navigation } from './navigation';
+export { notSaved } from './notSaved';
+export { onboarding } from './onboarding';
+export { shelf } from './shelf';
+export { sync } from './sync';
+export { today } from './today';
