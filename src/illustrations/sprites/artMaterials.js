@@ -119,8 +119,8 @@ export function PearSketch() {
       />
       <Stroke
         d="M-23-86v8M-12-86v8M-1-86v8M10-86v8M21-86v8"
-        stroke={palette.charcoal.base}
-        width={1.8}
+        stroke={palette.steel.shade}
+        width={2.2}
       />
       <Stroke
         d="M-13-24l12-16M-11-18L6-40M-4-16l13-17M4-17l7-9"

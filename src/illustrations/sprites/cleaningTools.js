@@ -50,7 +50,7 @@ export function Dustpan({ color = palette.blue }) {
   );
 }
 
-export function Crumbs({ color = palette.walnut }) {
+export function Crumbs({ color = palette.clay }) {
   return (
     <>
       <Dots
@@ -127,31 +127,7 @@ export function Squeegee({ color = palette.red }) {
         width={44}
         height={4}
         rx={1.5}
-        fill={palette.charcoal.base}
-      />
-    </>
-  );
-}
-
-export function Suds() {
-  return (
-    <>
-      <Dots
-        points="-13,-7 1,-10 14,-7"
-        diameter={15}
-        fill={palette.water.base}
-      />
-      <Dots
-        points="-14,-7 0,-11 13,-7.5 -5,-6.6 6,-6.6"
-        diameter={13.2}
-        fill={palette.white.base}
-      />
-      <Dots points="-10,-26 12,-32" diameter={8} fill={palette.water.base} />
-      <Dots points="3,-24 -2,-37" diameter={4.8} fill={palette.water.base} />
-      <Dots
-        points="-11.2,-27.4 10.8,-33.4"
-        diameter={2.4}
-        fill={palette.white.base}
+        fill={palette.blue.shade}
       />
     </>
   );

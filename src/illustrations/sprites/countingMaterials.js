@@ -24,8 +24,8 @@ export function NumeralCard({ color = palette.red, text = '1' }) {
 export function SandpaperNumeral({ color = palette.green, text = '1' }) {
   return (
     <>
-      <Panel x={-21} y={-62} width={42} height={62} rx={4} color={color} />
-      <Lettering x={-1.5} y={-14} fontSize={48} fill={palette.cream.shade}>
+      <Panel x={-21} y={-56} width={42} height={56} rx={4} color={color} />
+      <Lettering x={-1.5} y={-12.5} fontSize={46} fill={palette.cream.shade}>
         {text}
       </Lettering>
     </>

@@ -15,16 +15,6 @@ export function GrainHeap({ color = palette.cream }) {
   );
 }
 
-export function GrainStream({ color = palette.cream }) {
-  return (
-    <Stroke
-      d="M-7-32l2 1M-2-29l1 2M-6-26l1 2M1-23v2M-3-19l1 2M3-16v2M-1-12v2M4-9l-1 2M0-4v2"
-      stroke={color.base}
-      width={2.4}
-    />
-  );
-}
-
 export function Apple({ color = palette.red }) {
   return (
     <>
@@ -170,12 +160,42 @@ export function PastaShell({ color = palette.yellow }) {
   );
 }
 
-export function StandingPlate({ color = palette.blue }) {
+export function RiceHeap() {
   return (
     <>
-      <Circle cy={-26} r={26} fill={color.shade} />
-      <Circle cx={-1} cy={-26.3} r={24.8} fill={color.base} />
-      <Circle cx={-0.5} cy={-26} r={20} fill={palette.cream.base} />
+      <Path d="M-20 0C-15-9-8-15 0-15S15-9 20 0z" fill={palette.cream.base} />
+      <Stroke
+        d="M-13-2l2-2M-7-8l2-2M-5-3l3 .5M0-12l2 1M1-6l2-2M7-8l2 2M5-2h3M12-4l2 2"
+        stroke={palette.wood.shade}
+        width={1.4}
+      />
+    </>
+  );
+}
+
+export function RiceArc() {
+  return (
+    <Stroke
+      d="M-26-2l1-2M-22-11l2-2M-18-5l2-2M-14-18l3-1M-10-12l3-1M-3-21h3M0-14h3M8-20l3 1M10-12l2 1M18-15l2 2M17-6l2 2M25-6l1 2"
+      stroke={palette.wood.shade}
+      width={2.6}
+    />
+  );
+}
+
+/** Fills a `ClearPitcher` that has the same placement. */
+export function RiceFill() {
+  return (
+    <>
+      <Path
+        d="M-14.5-34q14-11 29 0L16-8q0 5-5 5h-22q-5 0-5-5z"
+        fill={palette.cream.base}
+      />
+      <Stroke
+        d="M-10-30l2-2M-2-34l3 .5M7-31l2 2M-11-22l2 2M-4-25l2-2M4-24l3 1M10-18l1-3M-6-16l3 1M2-15l2-2M-12-11l2-2M-4-8l2-1M5-8l2 1M10-11l2-2"
+        stroke={palette.wood.shade}
+        width={1.4}
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Dots, Stroke } from '../primitives';
 export function IslandModel() {
   return (
     <>
-      <Path d="M-36-24h72L32-8C24 3-24 3-32-8z" fill={palette.cream.shade} />
+      <Path d="M-36-24h72L32-8C24 3-24 3-32-8z" fill={palette.steel.base} />
       <Ellipse cy={-24} rx={36} ry={17} fill={palette.cream.base} />
       <Ellipse cy={-24} rx={32} ry={13.5} fill={palette.blue.base} />
       <Path
@@ -33,7 +33,7 @@ export function IslandModel() {
 export function LakeModel() {
   return (
     <>
-      <Path d="M-36-24h72L32-8C24 3-24 3-32-8z" fill={palette.cream.shade} />
+      <Path d="M-36-24h72L32-8C24 3-24 3-32-8z" fill={palette.steel.base} />
       <Ellipse cy={-24} rx={36} ry={17} fill={palette.cream.base} />
       <Ellipse cy={-24} rx={32} ry={13.5} fill={palette.clay.base} />
       <Path

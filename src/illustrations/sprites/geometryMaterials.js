@@ -24,10 +24,10 @@ export function ShapeFrames({ color = palette.blue }) {
         rx={3}
         color={palette.yellow}
       />
-      <Circle cx={21.5} cy={-22.5} r={15.5} fill={palette.walnut.base} />
+      <Circle cx={21.5} cy={-22.5} r={15.5} fill={palette.water.base} />
       <Path
         d="M6-22.5a15.5 15.5 0 0 1 29-7.6C24-39 9-32 7.5-16z"
-        fill={palette.walnut.shade}
+        fill={palette.blue.shade}
       />
       <Panel
         x={-22}
@@ -129,12 +129,12 @@ export function PaperTriangle({ color = palette.red }) {
 
 export function TriangleHexagon() {
   const fills = [
-    palette.red.base,
-    palette.yellow.shade,
-    palette.blue.shade,
-    palette.red.shade,
     palette.yellow.base,
-    palette.blue.base,
+    palette.green.shade,
+    palette.steel.shade,
+    palette.yellow.shade,
+    palette.green.base,
+    palette.steel.base,
   ];
   return (
     <>

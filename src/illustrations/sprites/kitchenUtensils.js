@@ -196,3 +196,20 @@ export function FilledGlass({ color = palette.water, text = '4' }) {
     </>
   );
 }
+
+export function ClearPitcher({ color = palette.blue }) {
+  return (
+    <>
+      <Stroke d="M-15-42c-16-2-16 24-1 24" stroke={color.shade} width={4.5} />
+      <Path d="M-17-52h40l-6 10 2 34q0 8-8 8h-22q-8 0-8-8z" fill={color.base} />
+      <Path
+        d="M15-52h8l-6 10 2 34q0 8-8 8H3q8 0 8-8L9-42z"
+        fill={color.shade}
+      />
+      <Path
+        d="M-14-49h31l-3 6 2 35q0 5-5 5h-22q-5 0-5-5z"
+        fill={palette.water.base}
+      />
+    </>
+  );
+}

@@ -141,3 +141,20 @@ export function RecipeCard() {
     </>
   );
 }
+
+/** Blank, with a border in `color`. A sprite listed after it becomes its picture. */
+export function BorderedCard({ color = palette.blue }) {
+  return (
+    <>
+      <Panel x={-22} y={-52} width={44} height={52} rx={4} color={color} />
+      <Rect
+        x={-19}
+        y={-49}
+        width={35.5}
+        height={44.5}
+        rx={2}
+        fill={palette.cream.base}
+      />
+    </>
+  );
+}

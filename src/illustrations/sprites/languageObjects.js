@@ -90,17 +90,3 @@ export function AlarmClock({ color = palette.red }) {
     </>
   );
 }
-
-export function Cap({ color = palette.green }) {
-  return (
-    <>
-      <Path d="M-22-4c-2-34 42-34 40 0z" fill={color.base} />
-      <Path
-        d="M-2-29.5C9-29.5 19-21 18-4H8C9-15 6-24-2-29.5z"
-        fill={color.shade}
-      />
-      <Circle cx={-2} cy={-30} r={2.6} fill={color.shade} />
-      <Path d="M-22-6h40C27-6 34-4 36 0h-58z" fill={color.shade} />
-    </>
-  );
-}

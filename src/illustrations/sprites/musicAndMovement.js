@@ -48,7 +48,7 @@ export function PaddedBeater({ color = palette.cream }) {
   );
 }
 
-export function Chopstick({ color = palette.walnut }) {
+export function Chopstick({ color = palette.clay }) {
   return <Path d="M-2.2 0L-1-70h2L2.2 0z" fill={color.base} />;
 }
 
@@ -127,7 +127,7 @@ export function RolledSocks({ color = palette.red }) {
   );
 }
 
-export function TossArc({ color = palette.walnut }) {
+export function TossArc({ color = palette.clay }) {
   return (
     <Stroke
       d="M-36 0C-30-50 18-62 36-22"
@@ -135,5 +135,11 @@ export function TossArc({ color = palette.walnut }) {
       width={2}
       strokeDasharray="1 6"
     />
+  );
+}
+
+export function SoundBurst({ color = palette.violet }) {
+  return (
+    <Stroke d="M0-8v-13M-11-5l-6-11M11-5l6-11" stroke={color.base} width={3} />
   );
 }

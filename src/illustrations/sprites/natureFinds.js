@@ -94,11 +94,7 @@ export function Snail({ color = palette.clay }) {
         stroke={palette.yellow.shade}
         width={1.6}
       />
-      <Dots
-        points="-27,-33 -17,-33"
-        diameter={3.4}
-        fill={palette.charcoal.base}
-      />
+      <Dots points="-27,-33 -17,-33" diameter={3.8} fill={palette.clay.shade} />
       <Path
         d="M-27-18c0-9 12-9 12 0q0 9 10 10h20Q24-6 28 0h-42c-9 0-13-8-13-18z"
         fill={palette.yellow.base}
@@ -147,11 +143,11 @@ export function Butterfly({ color = palette.orange }) {
         diameter={5.2}
         fill={palette.cream.base}
       />
-      <Stroke d="M0-26v17" stroke={palette.charcoal.base} width={3.4} />
+      <Stroke d="M0-26v17" stroke={palette.walnut.shade} width={3.4} />
       <Stroke
         d="M0-27l-4-9M0-27l4-9"
-        stroke={palette.charcoal.base}
-        width={1}
+        stroke={palette.walnut.base}
+        width={1.2}
       />
     </>
   );
@@ -217,20 +213,6 @@ export function Seashell({ color = palette.pink }) {
         d="M-3-8l-16-24M-1-9l-7-31M1-9l7-31M3-8l16-24"
         stroke={color.shade}
         width={1.6}
-      />
-    </>
-  );
-}
-
-export function Feather({ color = palette.water }) {
-  return (
-    <>
-      <Path d="M0-8C-16-20-11-44 4-56 14-40 14-20 0-8z" fill={color.base} />
-      <Path d="M0-8l4-48C14-40 14-20 0-8z" fill={color.shade} />
-      <Stroke
-        d="M-.5 0L3-46M1-20l-7-7M2-30l6-7"
-        stroke={palette.cream.base}
-        width={1.4}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
-import { Lettering } from '../cardPrimitives';
+import { Panel } from '../cardPrimitives';
 import { Dots, ShadedRect, Stroke } from '../primitives';
 
 /** `color` is the color of the contents. */
@@ -143,19 +143,77 @@ export function Ripple({ color = palette.blue }) {
 export function MagnetWand({ color = palette.red }) {
   return (
     <>
-      <ShadedRect x={-5} y={-50} width={10} height={50} rx={5} color={color} />
-      <ShadedRect x={-13} y={-84} width={26} height={40} rx={7} color={color} />
+      <ShadedRect x={-6} y={-44} width={12} height={44} rx={6} color={color} />
+      <Panel x={-29} y={-96} width={58} height={58} rx={16} color={color} />
+      <Rect
+        x={-24}
+        y={-91}
+        width={45}
+        height={46}
+        rx={12}
+        fill={palette.cream.base}
+      />
+      <Path
+        d="M-12.5-85v18a11 11 0 0 0 22 0v-18"
+        fill="none"
+        stroke={color.base}
+        strokeWidth={10}
+      />
+      <Path
+        d="M-17.5-86h10v9h-10zM4.5-86h10v9h-10z"
+        fill={palette.steel.shade}
+      />
+    </>
+  );
+}
+
+export function HorseshoeMagnet({ color = palette.red }) {
+  return (
+    <>
+      <Path
+        d="M-30-62h19v32a11 11 0 0 0 22 0v-32h19v32a30 30 0 0 1-60 0z"
+        fill={color.base}
+      />
+      <Path d="M23-62h7v32A30 30 0 0 1 0 0q23-7 23-30z" fill={color.shade} />
       <ShadedRect
-        x={-13}
-        y={-88}
-        width={26}
-        height={14}
-        rx={4}
+        x={-30}
+        y={-66}
+        width={19}
+        height={15}
+        rx={1.5}
         color={palette.steel}
       />
-      <Lettering x={-2} y={-54} fontSize={16} fill={palette.cream.base}>
-        N
-      </Lettering>
+      <ShadedRect
+        x={11}
+        y={-66}
+        width={19}
+        height={15}
+        rx={1.5}
+        color={palette.steel}
+      />
+    </>
+  );
+}
+
+export function SpiderPlant({ color = palette.blue }) {
+  return (
+    <>
+      <Path
+        d="M0-28C-14-62-42-66-56-34-38-54-18-48 0-28zM0-28C14-62 42-66 56-34 38-54 18-48 0-28zM0-28C-12-54-10-78 2-96 6-74 8-52 0-28z"
+        fill={palette.green.shade}
+      />
+      <Path
+        d="M0-28C-6-66-22-84-44-82-26-70-16-52 0-28zM0-28C6-66 22-84 44-82 26-70 16-52 0-28zM0-28C-20-48-40-38-40-12-32-30-18-32 0-28zM0-28C20-48 40-38 40-12 32-30 18-32 0-28z"
+        fill={palette.green.base}
+      />
+      <Stroke
+        d="M-3-36C-11-60-21-74-35-79M3-36C11-60 21-74 35-79M-8-40C-20-56-36-57-48-44M8-40C20-56 36-57 48-44M-1-40q-3-22 1-44"
+        stroke={palette.cream.base}
+        width={1.3}
+        opacity={0.75}
+      />
+      <Path d="M-17-31h34L14-5q-1 5-6 5H-8q-5 0-6-5z" fill={color.base} />
+      <Path d="M8-31h9L14-5q-1 5-6 5H1q4 0 5-5z" fill={color.shade} />
     </>
   );
 }

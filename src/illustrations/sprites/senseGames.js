@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
 import { Panel } from '../cardPrimitives';
 import { Dots, ShadedRect, Stroke } from '../primitives';
@@ -142,28 +142,6 @@ export function Tin({ color = palette.blue }) {
         height={5}
         rx={2.5}
         fill={palette.steel.shade}
-      />
-    </>
-  );
-}
-
-export function Blindfold({ color = palette.violet }) {
-  return (
-    <>
-      <Stroke d="M-36-22L0-46l36 24" stroke={color.shade} width={2.4} />
-      <Circle cy={-46} r={3.6} fill={palette.walnut.base} />
-      <Path
-        d="M0-31c20-3 42-2 42 15C42-4 32 0 22 0 10 0 8-8 0-8s-10 8-22 8c-10 0-20-4-20-16 0-17 22-18 42-15z"
-        fill={color.base}
-      />
-      <Path
-        d="M29-30c8 2 13 6 13 14C42-4 32 0 22 0c13-5 16-20 7-30z"
-        fill={color.shade}
-      />
-      <Stroke
-        d="M-30-19q10 9 20 0M10-19q10 9 20 0M-27-16l-2 4M-20-14v4M-13-16l2 4M13-16l-2 4M20-14v4M27-16l2 4"
-        stroke={palette.cream.base}
-        width={2.2}
       />
     </>
   );

@@ -1,27 +1,20 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
+import { Panel } from '../cardPrimitives';
 import { ShadedRect } from '../primitives';
 
 export function ColorTablet({ color = palette.red }) {
   return (
     <>
-      <ShadedRect x={-16} y={-41} width={32} height={38} color={color} />
-      <ShadedRect
-        x={-19}
-        y={-45}
-        width={38}
-        height={7}
-        rx={2.5}
-        color={palette.wood}
+      <Panel
+        x={-20}
+        y={-46}
+        width={40}
+        height={46}
+        rx={3}
+        color={palette.cream}
       />
-      <ShadedRect
-        x={-19}
-        y={-7}
-        width={38}
-        height={7}
-        rx={2.5}
-        color={palette.wood}
-      />
+      <Rect x={-16} y={-42} width={29} height={36} rx={1.5} fill={color.base} />
     </>
   );
 }
@@ -125,19 +118,20 @@ export function CylinderBlock() {
 
 export function BroadStair({ color = palette.walnut }) {
   const steps = [
-    { x: -66, size: 38 },
-    { x: -28, size: 30 },
-    { x: 2, size: 22 },
-    { x: 24, size: 15 },
-    { x: 39, size: 9 },
+    { x: -66, size: 42 },
+    { x: -24, size: 32 },
+    { x: 8, size: 23 },
+    { x: 31, size: 15 },
+    { x: 46, size: 8 },
   ];
   return (
     <>
       {steps.map(({ x, size }) => (
         <G key={x} transform={`translate(${x} ${-size})`}>
-          <Path d={`M0 0l18-34h${size}l-18 34z`} fill={palette.wood.shade} />
-          <Path d={`M${size} 0l18-34v${size}l-18 34z`} fill={color.shade} />
-          <Rect width={size} height={size} fill={color.base} />
+          <Path d={`M0 0l14-28h${size}l-14 28z`} fill={palette.wood.shade} />
+          <Path d={`M${size} 0l14-28v${size}l-14 28z`} fill={color.shade} />
+          <Rect width={size} height={size} fill={color.shade} />
+          <Rect width={size - 1.2} height={size} fill={color.base} />
         </G>
       ))}
     </>

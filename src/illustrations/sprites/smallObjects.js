@@ -1,5 +1,6 @@
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
+import { Lettering } from '../cardPrimitives';
 import { Dots, ShadedRect, Stroke } from '../primitives';
 
 export function Cork() {
@@ -41,11 +42,7 @@ export function SewingButton({ color = palette.red }) {
     <>
       <Circle cy={-10} r={10} fill={color.shade} />
       <Circle cx={-0.4} cy={-10.2} r={7.6} fill={color.base} />
-      <Dots
-        points="-3,-13 2.4,-13 -3,-7.6 2.4,-7.6"
-        diameter={2.8}
-        fill={palette.cream.base}
-      />
+      <Dots points="-2.6,-8 1.8,-12.4" diameter={3} fill={palette.cream.base} />
     </>
   );
 }
@@ -101,18 +98,25 @@ export function JarLid({ color = palette.steel }) {
   );
 }
 
-export function SpeechBubble({ color = palette.cream }) {
+/** Shows `text`, or three dots without it. */
+export function SpeechBubble({ color = palette.cream, text }) {
   return (
     <>
       <Path
         d="M-14-34h28a13 13 0 0 1 0 26H-2l-11 8 1-8h-2a13 13 0 0 1 0-26z"
         fill={color.base}
       />
-      <Dots
-        points="-11,-21 0,-21 11,-21"
-        diameter={6}
-        fill={palette.blue.base}
-      />
+      {text ? (
+        <Lettering y={-15.5} fontSize={21} fill={palette.blue.shade}>
+          {text}
+        </Lettering>
+      ) : (
+        <Dots
+          points="-11,-21 0,-21 11,-21"
+          diameter={6}
+          fill={palette.blue.base}
+        />
+      )}
     </>
   );
 }
@@ -128,4 +132,9 @@ export function ShoppingBag({ color = palette.wood }) {
       />
     </>
   );
+}
+
+/** Points up. */
+export function DirectionArrow({ color = palette.violet }) {
+  return <Stroke d="M0-2v-20M-8-15l8-8 8 8" stroke={color.base} width={4} />;
 }

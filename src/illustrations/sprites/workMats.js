@@ -89,17 +89,17 @@ export function TapeEllipse({ color = palette.blue }) {
   return (
     <>
       <Path
-        d="M-50-66H50q4 0 5 4L70-5q1 5-4 5H-66q-5 0-4-5l15-57q1-4 5-4z"
+        d="M-50-76H50q4 0 5 4L68-5q1 5-4 5H-64q-5 0-4-5l13-67q1-4 5-4z"
         fill={color.base}
       />
-      <Path d="M46-66h4q4 0 5 4L70-5q1 5-4 5h-5z" fill={color.shade} />
+      <Path d="M46-76h4q4 0 5 4L68-5q1 5-4 5h-5z" fill={color.shade} />
       <Ellipse
-        cy={-34}
+        cy={-38}
         rx={47}
-        ry={23}
+        ry={28}
         fill="none"
-        stroke={palette.cream.base}
-        strokeWidth={5}
+        stroke={palette.yellow.base}
+        strokeWidth={6}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
 import { Lettering, Panel } from '../cardPrimitives';
 import { Dots, ShadedRect, Stroke } from '../primitives';
@@ -65,12 +65,6 @@ export function Chalkboard({ text = 'a' }) {
         rx={2}
         fill={palette.charcoal.base}
       />
-      <Stroke
-        d="M-39-38h76M-39-60h76"
-        stroke={palette.steel.base}
-        width={0.9}
-        opacity={0.5}
-      />
       <Lettering x={-1} y={-39} fontSize={40} fill={palette.cream.base}>
         {text}
       </Lettering>
@@ -116,8 +110,8 @@ export function Notepad({ color = palette.red }) {
       <Panel x={-29} y={-84} width={58} height={12} rx={3} color={color} />
       <Stroke
         d="M-19-88v8M-7-88v8M5-88v8M17-88v8"
-        stroke={palette.charcoal.base}
-        width={2}
+        stroke={palette.steel.shade}
+        width={2.4}
       />
       {['milk', 'eggs', 'jam'].map((word, index) => (
         <G key={word} transform={`translate(0 ${index * 20 - 53})`}>
@@ -134,12 +128,9 @@ export function Notepad({ color = palette.red }) {
 export function OvalStencil({ color = palette.pink }) {
   return (
     <>
-      <Path
-        d="M-21-50h42q3 0 3 3V-3q0 3-3 3h-42q-3 0-3-3v-44q0-3 3-3zM-1-44a13 19 0 1 0 0 38 13 19 0 1 0 0-38z"
-        fill={color.base}
-        fillRule="evenodd"
-      />
-      <Rect x={19} y={-50} width={5} height={50} rx={2.5} fill={color.shade} />
+      <Panel x={-24} y={-50} width={48} height={50} rx={3} color={color} />
+      <Ellipse cx={-1.5} cy={-26} rx={13} ry={19} fill={palette.blue.base} />
+      <Circle cx={-1.5} cy={-26} r={2.8} fill={palette.cream.base} />
     </>
   );
 }
