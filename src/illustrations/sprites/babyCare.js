@@ -1,28 +1,40 @@
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
 import { Dots, Stroke } from '../primitives';
+import { Heart } from './symbols';
 
 /** `color` is the trim. */
 export function Diaper({ color = palette.blue }) {
   return (
     <>
       <Path
-        d="M-30-44h60v15c-10 3-14 13-15 23q-15 12-30 0c-1-10-5-20-15-23z"
+        d="M-30-44q30 7 60 0 3 12-1 20c-5 32-53 32-58 0q-4-8-1-20z"
         fill={palette.white.base}
       />
       <Path
-        d="M22-44h8v15c-10 3-14 13-15 23c-6.3 5.1-12.7 6.9-19 5.6c3.7-.8 7.3-2.6 11-5.6c1-10 5-20 15-23z"
+        d="M-30-44c8.7 2 17.3 3.2 26 3.4c-8.8 .3-17.6-.4-26.4-1.9c.1-.5 .2-1 .4-1.6zM22.4-42.4c2.5-.4 5.1-1 7.6-1.6c2 8 1.7 14.7-1 20c-2.8 17.6-18.5 25.5-33 23.8c11.8-1.5 22.8-9.4 25-23.8c2.5-5 2.9-11.1 1.4-18.4z"
         fill={palette.white.shade}
       />
-      <Path d="M-30-44h60v7h-60z" fill={color.base} />
-      <Path d="M22-44h8v7h-8z" fill={color.shade} />
-      <Stroke
-        d="M-29-28c9 3 13 12 14 21M29-28c-9 3-13 12-14 21"
-        stroke={color.base}
-        width={3.5}
+      <Path
+        d="M-30-44c20 4.7 40 4.7 60 0c.7 2.7 1.1 5.2 1.2 7.6c-20.8 4.5-41.6 4.5-62.5 0c.1-2.4 .6-4.9 1.2-7.6z"
+        fill={color.base}
       />
-      <Stroke d="M-28-35h11M17-35h11" stroke={palette.yellow.base} width={6} />
-      <Dots points="-5,-25 5,-25 0,-17" fill={color.base} diameter={3.5} />
+      <Path
+        d="M-30-44c8.7 2 17.3 3.2 26 3.4c-8.8 .3-17.6-.4-26.4-1.9c.1-.5 .2-1 .4-1.6zM22.4-42.4c2.5-.4 5.1-1 7.6-1.6c.7 2.7 1.1 5.2 1.2 7.6c-2.6 .6-5.3 1.1-7.9 1.5c0-2.4-.3-4.9-.9-7.6z"
+        fill={color.shade}
+      />
+      <Path
+        d="M30.1-26.7c-.3 .9-.7 1.8-1.1 2.7c-1.5 9.4-6.6 16-13.3 19.9c-.7-11.3 4.1-20.7 14.4-22.6zM-15.7-4.1c-6.7-3.9-11.8-10.5-13.3-19.9c-.4-.9-.8-1.7-1.1-2.7c10.3 1.9 15.1 11.3 14.4 22.6z"
+        fill={color.base}
+      />
+      <Stroke
+        d="M-28-33l12 2M16-31l12-2"
+        stroke={palette.yellow.base}
+        width={6}
+      />
+      <G transform="translate(0 -12) scale(0.42)">
+        <Heart color={color} />
+      </G>
     </>
   );
 }
@@ -65,20 +77,24 @@ export function BabyTub({ color = palette.blue }) {
 export function Bib({ color = palette.green }) {
   return (
     <>
+      <Stroke d="M-13-42c-2-19 28-19 26 0" stroke={color.base} width={4.5} />
+      <Circle cy={-56} r={2.8} fill={palette.yellow.base} />
+      <Dots
+        points="-20,-32 -21,-24 -19,-16 -14,-9.5 -7,-5.5 0,-4.5 7,-5.5 14,-9.5 19,-16 21,-24 20,-32"
+        fill={palette.yellow.base}
+        diameter={8}
+      />
       <Path
-        d="M-3-52c-18-2-20 14-17 22-8 36 48 46 40 0 3-8 1-24-17-22v6c11 3 8 15-3 15s-14-12-3-15z"
+        d="M-11-46c-1 18 23 18 22 0 8 3 10 12 10 20 0 29-42 29-42 0 0-8 2-17 10-20z"
         fill={color.base}
       />
       <Path
-        d="M-9-52c1.8-.3 3.8-.3 6 0v6c-9.9 2.7-8.5 12.7 0 14.7c-.9 .2-1.9 .3-3 .3c-11 0-14-12-3-15zM20-30c4.1 23.6-8.6 32.4-20.9 30.6c10-1.5 18.3-11 14.9-30.6c2.6-7 1.4-20.1-11-22v0c18-2 20 14 17 22z"
+        d="M-11-46c-.4 7.7 3.7 12.1 8.5 13.2c-5.7 1.3-12.4-2-13.4-10c1.3-1.4 2.9-2.5 4.9-3.2zM10.9-42.8c.1-1 .2-2.1 .1-3.2c8 3 10 12 10 20c0 15.7-12.2 22.9-23.5 21.6c9.6-1.1 18.5-8.3 18.5-21.6c0-6-1.1-12.6-5.1-16.8z"
         fill={color.shade}
       />
-      <Circle cy={-49} r={3.6} fill={palette.cream.base} />
-      <Dots
-        points="-12,-22 0,-22 12,-22 -6,-13 6,-13"
-        fill={palette.cream.base}
-        diameter={3.6}
-      />
+      <G transform="translate(0 -12) scale(0.5)">
+        <Heart color={palette.cream} />
+      </G>
     </>
   );
 }
@@ -124,14 +140,6 @@ export function Bassinet({ color = palette.blue }) {
         fill={color.shade}
       />
       <Stroke d="M-2-51l-19-31M-2-51l-33-18" stroke={color.shade} width={1.4} />
-      <Rect
-        x={-4}
-        y={-57}
-        width={40}
-        height={10}
-        rx={5}
-        fill={palette.cream.base}
-      />
       <Path
         d="M-40-50h80c0 18-8 26-22 26h-36c-14 0-22-8-22-26z"
         fill={palette.wood.base}

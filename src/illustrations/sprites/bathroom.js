@@ -1,6 +1,6 @@
-import { Ellipse, Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
-import { Dots, ShadedRect, Stroke } from '../primitives';
+import { Dots, ShadedCircle, ShadedRect, Stroke } from '../primitives';
 
 export function Potty({ color = palette.green }) {
   return (
@@ -109,6 +109,59 @@ export function Hairbrush({ color = palette.wood }) {
         fill={palette.walnut.shade}
         diameter={2.2}
       />
+    </>
+  );
+}
+
+/** Propped up, 96 by 80. */
+export function SpreadTowel({ color = palette.violet }) {
+  return (
+    <>
+      <Stroke
+        d="M-50-74v70M50-74v70"
+        stroke={color.shade}
+        width={5}
+        strokeDasharray="0.1 7.5"
+      />
+      <ShadedRect x={-48} y={-80} width={96} height={80} rx={4} color={color} />
+      <Path
+        d="M-41-80h4v80h-4zM37-80h4v80h-4z"
+        fill={palette.cream.base}
+        opacity={0.8}
+      />
+    </>
+  );
+}
+
+/** Shows a low reading. */
+export function Thermometer({ color = palette.blue }) {
+  return (
+    <>
+      <Rect
+        x={-7}
+        y={-58}
+        width={14}
+        height={48}
+        rx={7}
+        fill={palette.white.base}
+      />
+      <Circle cy={-12} r={12} fill={palette.white.base} />
+      <Stroke d="M0-12v-14" stroke={color.base} width={6} />
+      <ShadedCircle cy={-12} r={8.5} color={color} />
+      <Stroke
+        d="M10-50h5M10-42h5M10-34h5"
+        stroke={palette.steel.shade}
+        width={1.8}
+      />
+    </>
+  );
+}
+
+export function WarmThermometer() {
+  return (
+    <>
+      <Thermometer color={palette.red} />
+      <Stroke d="M0-26v-16" stroke={palette.red.base} width={6} />
     </>
   );
 }

@@ -14,30 +14,26 @@ export function Shoe({ color = palette.red }) {
         d="M-20.9-23.7c.2-1.4 1.2-1.9 2.9-1.3c.8 .5 1.6 .8 2.4 1.1c-1.7 .6-3.5 .7-5.3 .2zM-6.7-25.5c.6-.4 1.1-.9 1.7-1.5c1.3-1.3 2.7-1 4 1c3.3 5.3 8 8.7 14 10c6 1.3 9 5 9 11h-6c0-6-3-9.7-9-11c-5.8-1.3-10.4-4.5-13.7-9.5z"
         fill={color.shade}
       />
-      <Path
-        d="M10.8-16.6c.7 .2 1.4 .4 2.2 .6c6 1.3 9 5 9 11h-12.1c-.4-4.2-.1-8.1 .9-11.6z"
-        fill={palette.cream.base}
-      />
       <Stroke
         d="M-4-20l4-3M0-16l4-3.5"
         stroke={palette.cream.base}
-        width={1.7}
+        width={1.9}
       />
       <Rect
         x={-22}
-        y={-6}
+        y={-5}
         width={45}
         height={5}
         rx={2.5}
-        fill={palette.cream.base}
+        fill={palette.walnut.base}
       />
       <Rect
-        x={-21}
-        y={-2}
-        width={43}
-        height={2}
-        rx={1}
-        fill={palette.walnut.base}
+        x={-22}
+        y={-6.5}
+        width={45}
+        height={3.5}
+        rx={1.75}
+        fill={palette.cream.base}
       />
     </>
   );
@@ -55,11 +51,11 @@ export function Sock({ color = palette.blue }) {
         d="M1-46h4v25l11 6c8.4 5.6 3.7 16.5-5.2 14.6c6.1-1.5 8.2-9.9 1.2-14.6l-11-6z"
         fill={color.shade}
       />
-      <Path d="M5-40v4h-19v-4zM5-32v4h-19v-4z" fill={palette.cream.base} />
-      <Path d="M5-40v4h-4v-4zM5-32v4l-4 0v-4z" fill={palette.cream.shade} />
+      <Path d="M5-40v3h-19v-3zM5-33v3h-19v-3z" fill={palette.cream.base} />
+      <Path d="M5-40v3h-4v-3zM5-33v3h-4v-3z" fill={palette.cream.shade} />
       <Path
         d="M12.9-16.7l3.1 1.7c9 6 3 18-7 14l-2.5-1.3zM-6.2-8.6l-2.8-1.4c-3.3-2-5-5-5-9v-1.9c8.5 .9 10.3 7.5 7.8 12.3z"
-        fill={palette.cream.base}
+        fill={color.shade}
       />
     </>
   );

@@ -110,7 +110,7 @@ export function Armchair({ color = palette.clay }) {
 }
 
 /** Seen from the side, facing right. */
-export function RockingChair({ color = palette.walnut }) {
+export function RockingChair({ color = palette.clay }) {
   return (
     <>
       <Stroke
@@ -123,8 +123,8 @@ export function RockingChair({ color = palette.walnut }) {
         stroke={color.base}
         width={4.5}
       />
-      <Stroke d="M-24-80l7 36" stroke={palette.red.base} width={9} />
-      <Stroke d="M-13-36h32" stroke={palette.red.shade} width={8} />
+      <Stroke d="M-24-80l7 36" stroke={palette.blue.base} width={9} />
+      <Stroke d="M-13-36h32" stroke={palette.blue.shade} width={8} />
     </>
   );
 }
@@ -138,7 +138,7 @@ export function Crib({ color = palette.wood }) {
         width={86}
         height={11}
         rx={4}
-        color={palette.cream}
+        color={palette.water}
       />
       <Stroke
         d="M-33-58v40M-22-58v40M-11-58v40M0-58v40M11-58v40M22-58v40M33-58v40"

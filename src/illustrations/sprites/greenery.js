@@ -92,33 +92,6 @@ export function GrassTuft({ color = palette.green }) {
   );
 }
 
-/** Reaches right from its cut end at the origin. */
-export function LeafyBranch({ color = palette.green }) {
-  return (
-    <>
-      <Stroke d="M0-2q34-18 78-14" stroke={palette.walnut.base} width={3} />
-      <G transform="translate(12 -8) rotate(-10) scale(0.55)">
-        <Leaf color={color} />
-      </G>
-      <G transform="translate(36 -14) rotate(15) scale(0.6)">
-        <Leaf color={color} />
-      </G>
-      <G transform="translate(58 -16) rotate(35) scale(0.55)">
-        <Leaf color={color} />
-      </G>
-      <G transform="translate(76 -16) rotate(95) scale(0.6)">
-        <Leaf color={color} />
-      </G>
-      <G transform="translate(22 -11) rotate(150) scale(0.55)">
-        <Leaf color={color} />
-      </G>
-      <G transform="translate(48 -16) rotate(145) scale(0.6)">
-        <Leaf color={color} />
-      </G>
-    </>
-  );
-}
-
 export function ShadeTree({ color = palette.green }) {
   return (
     <>

@@ -228,6 +228,11 @@ export function Bandage({ color = palette.wood }) {
         rx={1.5}
         fill={palette.cream.base}
       />
+      <Dots
+        points="-12,-8 -12,-4 12,-8 12,-4"
+        fill={color.shade}
+        diameter={1.6}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { Path, Rect } from 'react-native-svg';
+import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
 import { Dots, ShadedRect, Stroke } from '../primitives';
 import { Basket } from './containers';
@@ -51,26 +51,18 @@ export function Colander({ color = palette.steel }) {
 export function UpturnedSaucepan({ color = palette.red }) {
   return (
     <>
-      <Stroke d="M30-10h30" stroke={palette.walnut.base} width={7} />
-      <Path d="M-30-3v-28q0-9 9-9h42q9 0 9 9v28z" fill={color.base} />
+      <Stroke d="M28-11h10" stroke={palette.steel.shade} width={5} />
+      <Stroke d="M38-11l22-3" stroke={palette.walnut.base} width={8} />
+      <Circle cx={59} cy={-13.8} r={1.8} fill={palette.cream.base} />
+      <Path d="M-30-7l2-29h56l2 29c0 8-60 8-60 0z" fill={color.base} />
       <Path
-        d="M10-40h11c6 0 9 3 9 9v28h-11v-28c0-6-3-9-9-9z"
+        d="M17-36h11l2 29c0 4.5-18.9 6.5-35.5 5.9c13-.4 24.5-2.4 24.5-5.9z"
         fill={color.shade}
       />
-      <ShadedRect
-        x={-33}
-        y={-5}
-        width={66}
-        height={5}
-        rx={2.5}
-        color={palette.steel}
-      />
-      <Stroke
-        d="M-23-14v-15q0-4 4-4"
-        stroke={palette.white.base}
-        width={2.5}
-        opacity={0.5}
-      />
+      <Stroke d="M-31-7c6 7 56 7 62 0" stroke={palette.steel.base} width={4} />
+      <Ellipse cy={-36} rx={28} ry={8} fill={palette.steel.base} />
+      <Ellipse cy={-36} rx={19} ry={4.8} fill={palette.steel.shade} />
+      <Ellipse cy={-36} rx={16} ry={3.4} fill={palette.steel.base} />
     </>
   );
 }
@@ -165,6 +157,19 @@ export function Mound({ color = palette.walnut }) {
         fill={color.shade}
       />
       <Dots points="-12,-6 -4,-13 0,-6" fill={color.shade} diameter={2.4} />
+    </>
+  );
+}
+
+export function SideHandleBasket({ color = palette.wood }) {
+  return (
+    <>
+      <Stroke
+        d="M-33-24c-14-4-14 14 3 12M33-24c14-4 14 14-3 12"
+        stroke={palette.walnut.base}
+        width={4}
+      />
+      <Basket color={color} />
     </>
   );
 }

@@ -139,7 +139,7 @@ export function GradedSphereMobile() {
 }
 
 /** `color` is the ribbon. */
-export function PlayGym({ color = palette.red }) {
+export function PlayGym({ color = palette.blue }) {
   return (
     <>
       <Stroke
@@ -153,11 +153,11 @@ export function PlayGym({ color = palette.red }) {
         r={16}
         strokeWidth={7}
         fill="none"
-        stroke={palette.walnut.base}
+        stroke={palette.clay.base}
       />
       <Stroke
         d="M11.3-53.3a16 16 0 0 1-7.2 26.8"
-        stroke={palette.walnut.shade}
+        stroke={palette.clay.shade}
         width={7}
       />
       <ShadedRect x={-4} y={-91} width={8} height={39} rx={2} color={color} />

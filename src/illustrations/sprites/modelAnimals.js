@@ -97,7 +97,7 @@ export function Sparrow({ color = palette.walnut }) {
       />
       <Path
         d="M18.1-24.4c.2 12.9-8.4 18.4-17.1 18.4c-2.2 0-4.2-.3-6-.7l0-4.3c11.7-2.7 12.9-13.4 23.1-13.4z"
-        fill={palette.cream.base}
+        fill={palette.yellow.base}
       />
       <Path d="M-14-21l17-3c1 11-10 12-17 3z" fill={color.shade} />
       <Circle cx={11} cy={-29} r={1.7} fill={palette.charcoal.shade} />

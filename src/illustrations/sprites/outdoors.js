@@ -72,29 +72,6 @@ export function Umbrella({ color = palette.red }) {
   );
 }
 
-export function WindChime({ color = palette.blue }) {
-  return (
-    <>
-      <Stroke
-        d="M0-56v50M-10-42v6M10-42v6"
-        stroke={palette.steel.shade}
-        width={1}
-      />
-      <Stroke d="M-10-36v14M-3.4-37v21" stroke={color.base} width={4.5} />
-      <Stroke d="M3.4-37v17M10-36v10" stroke={color.shade} width={4.5} />
-      <Rect
-        x={-14}
-        y={-45}
-        width={28}
-        height={4.5}
-        rx={2}
-        fill={palette.wood.shade}
-      />
-      <Path d="M0-11l4 5-4 6-4-6z" fill={palette.red.base} />
-    </>
-  );
-}
-
 /** A rounded lawn that rises behind the objects on it. */
 export function GrassPatch({ color = palette.green }) {
   return (
@@ -215,6 +192,21 @@ export function Mailbox({ color = palette.blue }) {
         height={9}
         rx={1.5}
         fill={palette.red.base}
+      />
+    </>
+  );
+}
+
+export function Pond({ color = palette.water }) {
+  return (
+    <>
+      <Path
+        d="M-68-22c0-22 22-36 68-36s68 14 68 36c0 29-136 29-136 0z"
+        fill={color.base}
+      />
+      <Path
+        d="M33.8-54.7c23 5.4 34.2 17 34.2 32.7c0 22.9-85.1 27.7-120.7 14.4c39.3 9.4 110.7 3.6 110.7-17.4c0-13.2-7.9-23.5-24.2-29.7z"
+        fill={color.shade}
       />
     </>
   );

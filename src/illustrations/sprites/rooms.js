@@ -107,24 +107,18 @@ export function FramedPicture({ color = palette.walnut }) {
 export function LowMirror({ color = palette.wood }) {
   return (
     <>
-      <ShadedRect
-        x={-52}
-        y={-60}
-        width={104}
-        height={60}
-        rx={7}
-        color={color}
+      <Path d="M-52 0v-22c0-56 104-56 104 0v22z" fill={color.base} />
+      <Path
+        d="M-2.5-64c26.8-.9 54.5 13.1 54.5 42v22h-5v-22c0-27.1-24.4-41.1-49.5-42z"
+        fill={color.shade}
       />
-      <Rect
-        x={-46}
-        y={-54}
-        width={92}
-        height={48}
-        rx={3}
-        fill={palette.water.base}
+      <Path d="M-46-5v-17c0-48 92-48 92 0v17z" fill={palette.water.base} />
+      <Path
+        d="M-2.5-58c23.8-.9 48.5 11.1 48.5 36v17h-5v-17c0-23.1-21.4-35.1-43.5-36z"
+        fill={palette.water.shade}
       />
       <Path
-        d="M-26-54h15l-26 48h-9v-11zM-5-54h5l-26 48h-5z"
+        d="M-20.7-54.5c4.3-1.5 8.9-2.6 13.5-3.1l-26.3 52.6h-12zM-2-58c1.3 0 2.7 0 4 0l-26.5 53h-4z"
         fill={palette.white.base}
         opacity={0.55}
       />
@@ -210,6 +204,27 @@ export function Sink({ color = palette.blue }) {
         height={5}
         rx={2.5}
         fill={palette.wood.base}
+      />
+    </>
+  );
+}
+
+export function SafetyGate({ color = palette.blue }) {
+  return (
+    <>
+      <Stroke
+        d="M-12-42v38M-4-42v38M4-42v38M12-42v38"
+        stroke={color.base}
+        width={3}
+      />
+      <Stroke d="M-21-3v-40h42v40z" stroke={color.shade} width={4.5} />
+      <Rect
+        x={13}
+        y={-47}
+        width={11}
+        height={8}
+        rx={2}
+        fill={palette.yellow.base}
       />
     </>
   );

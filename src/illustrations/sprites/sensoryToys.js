@@ -6,76 +6,44 @@ export function ThreadedRings() {
   return (
     <>
       <Stroke
-        d="M-62-8q-4-18 14-18h74q24 0 22-30"
+        d="M-58-26q50 10 96-34"
         stroke={palette.walnut.base}
-        width={4}
+        width={4.5}
       />
-      <Circle cx={-61} cy={-7} r={6} fill={palette.walnut.base} />
-      <Stroke d="M48-54l-3-22" stroke={palette.wood.shade} width={6} />
-      <ShadedRect
-        x={-47}
-        y={-50}
-        width={23}
-        height={50}
-        rx={9}
-        color={palette.red}
-      />
-      <ShadedRect
-        x={-21}
-        y={-50}
-        width={23}
-        height={50}
-        rx={9}
-        color={palette.yellow}
-      />
-      <Rect
-        x={5}
-        y={-50}
-        width={27}
-        height={50}
-        rx={10}
-        fill={palette.blue.base}
-      />
-      <Ellipse cx={24} cy={-25} rx={9} ry={24.5} fill={palette.blue.shade} />
-      <Ellipse
-        cx={25}
+      <Circle cx={-59} cy={-26} r={7} fill={palette.walnut.base} />
+      <Stroke d="M38-60l15-17" stroke={palette.wood.shade} width={7} />
+      <Circle
+        cx={-38}
         cy={-25}
-        rx={5}
-        ry={17}
-        fill={palette.charcoal.base}
-        opacity={0.55}
-      />
-      <Stroke d="M23-26h3q9 0 14-4" stroke={palette.walnut.base} width={4} />
-    </>
-  );
-}
-
-export function DrawstringBag({ color = palette.violet, text }) {
-  return (
-    <>
-      <Path
-        d="M-14-54l-9-16q7-5 14-1 9-6 17 0 8-4 15 1l-9 16c24 18 28 54 4 54h-36c-24 0-20-36 4-54z"
-        fill={color.base}
-      />
-      <Path
-        d="M-20.2-71.6c1.5-.7 2.9-1.1 4.4-1.1c-1.1 .5-2.1 1-3.2 1.8c-.4-.2-.8-.4-1.2-.6zM-5.3-73c3.6-1.4 7.1-1.4 10.4 .2c-2.3 0-4.6 .6-7.1 1.8c-1.1-.8-2.2-1.5-3.3-2zM9.8-71.8c4.7-1.8 9.1-1.2 13.2 1.8l-9 16c24 18 28 54 4 54h-10c24 0 20-36-4-54l9-16c-1-.7-2.1-1.3-3.2-1.8z"
-        fill={color.shade}
+        r={19}
+        strokeWidth={11}
+        fill="none"
+        stroke={palette.red.base}
       />
       <Stroke
-        d="M-15-54h30l10 10M15-54l14 2"
-        stroke={palette.yellow.base}
-        width={3.5}
+        d="M-38-24.5q10 0 20-2"
+        stroke={palette.walnut.base}
+        width={4.5}
       />
-      <Text
-        x={-2}
-        y={-12}
-        fontSize={38}
-        fontFamily={fontFamilies.semibold}
-        textAnchor="middle"
-        fill={palette.cream.base}
-      >
-        {text}
-      </Text>
+      <Circle
+        cx={-8}
+        cy={-30}
+        r={19}
+        strokeWidth={11}
+        fill="none"
+        stroke={palette.yellow.base}
+      />
+      <Stroke d="M-9-29.5q9-3 17-7" stroke={palette.walnut.base} width={4.5} />
+      <Circle
+        cx={20}
+        cy={-44}
+        r={19}
+        strokeWidth={11}
+        fill="none"
+        stroke={palette.blue.base}
+      />
+      <Stroke d="M18-44q10-6 20-16" stroke={palette.walnut.base} width={4.5} />
+      <Stroke d="M38-60l15-17" stroke={palette.wood.shade} width={7} />
     </>
   );
 }
@@ -131,6 +99,40 @@ export function FabricSwatches() {
         fill={palette.blue.shade}
         opacity={0.6}
       />
+    </>
+  );
+}
+
+export function ClothBag({ color = palette.violet, text }) {
+  return (
+    <>
+      <Ellipse cy={-60} rx={23} ry={6} fill={color.shade} />
+      <Path
+        d="M-20-52c-20 22-18 52 2 52h36c20 0 22-30 2-52z"
+        fill={color.base}
+      />
+      <Path
+        d="M18 0h-10c20 0 22-30 2-52h10c20 22 18 52-2 52z"
+        fill={color.shade}
+      />
+      <Path
+        d="M-24-61q24 9 48 0l-2 11q-22 8-44 0z"
+        fill={palette.yellow.base}
+      />
+      <Path
+        d="M-24-61c7 2.6 14 4.1 21 4.4c-6.9 .3-13.7-.5-20.6-2.4zM17.6-58.9c2.1-.6 4.3-1.3 6.4-2.1l-2 11c-8.3 3-16.7 4.3-25 3.9c6.3-.3 12.7-1.6 19-3.9z"
+        fill={palette.yellow.shade}
+      />
+      <Text
+        x={-2}
+        y={-9}
+        fontSize={38}
+        fontFamily={fontFamilies.semibold}
+        textAnchor="middle"
+        fill={palette.cream.base}
+      >
+        {text}
+      </Text>
     </>
   );
 }

@@ -171,7 +171,7 @@ export function PaintPot({ color = palette.blue }) {
         width={28}
         height={24}
         rx={4}
-        color={palette.cream}
+        color={palette.steel}
       />
       <Path
         d="M-14-24h28v6q-3 3-6 0c0 11-7 11-7 2q-3-3-6 0c-1 5-6 5-6-1l-3-1z"
@@ -191,9 +191,8 @@ export function Crayon({ color = palette.red }) {
         d="M-1.5-41.8l.5-2.2h2l2.5 11h1.5v33h-3v-33h-1.5z"
         fill={color.shade}
       />
-      <Path d="M-5-6v-22l10 0v22z" fill={palette.cream.base} />
-      <Path d="M5-28v22l-3 0v-22z" fill={palette.cream.shade} />
-      <Ellipse cx={-0.5} cy={-17} rx={2.2} ry={6} fill={color.base} />
+      <Path d="M-5-29h10v2h-10zM-5-7h10v2h-10z" fill={palette.cream.base} />
+      <Ellipse cx={-0.5} cy={-17} rx={2.2} ry={6} fill={palette.cream.base} />
     </>
   );
 }

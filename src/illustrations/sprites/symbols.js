@@ -80,26 +80,6 @@ export function SpeedLines({ color = palette.orange }) {
   );
 }
 
-export function Steam({ color = palette.clay }) {
-  return (
-    <Stroke
-      d="M-13-4c-8-10 8-12 0-23M0-6c-8-11 8-15 0-27M13-4c-8-10 8-12 0-23"
-      stroke={color.base}
-      width={3}
-    />
-  );
-}
-
-export function Snowflake({ color = palette.blue }) {
-  return (
-    <Stroke
-      d="M0-31v30M-13-23.5l26 15M13-23.5l-26 15M-4-29l4 4 4-4M-4-3l4-4 4 4M-13-19l5-1.5-1-5.5M13-13l-5 1.5 1 5.5M13-19l-5-1.5 1-5.5M-13-13l5 1.5-1 5.5"
-      stroke={color.base}
-      width={2.6}
-    />
-  );
-}
-
 /** Marks an empty position. */
 export function DashedOutline({ color = palette.wood }) {
   return (
@@ -125,15 +105,19 @@ export function CheckBadge({ color = palette.green }) {
   );
 }
 
-/** A round shadow on the wall, dotted with light. */
+/** A colander's shadow on the wall, dotted with light. */
 export function LightSpots({ color = palette.violet }) {
   return (
     <>
-      <Ellipse cy={-42} rx={48} ry={42} fill={color.shade} opacity={0.85} />
+      <Path
+        d="M-38-66h92q4 4-4 8c-4 30-18 46-36 52l-1 6h-40l1-6c-16-6-20-22-14-52q-6-4 2-8z"
+        fill={color.shade}
+        opacity={0.55}
+      />
       <Dots
-        points="0,-42 -17,-42 17,-42 -34,-42 34,-42 -9,-56 9,-56 -26,-58 26,-58 -9,-28 9,-28 -26,-26 26,-26 0,-72 -16,-71 16,-71 0,-12 16,-13"
-        fill={palette.yellow.base}
-        diameter={9}
+        points="-26,-49 -10,-49 6,-49 22,-49 37,-49 -22,-35 -6,-35 10,-35 26,-35 -17,-21 -1,-21 15,-21"
+        fill={palette.cream.base}
+        diameter={7.5}
       />
     </>
   );

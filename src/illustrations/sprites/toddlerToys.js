@@ -101,19 +101,6 @@ export function TrianglePiece({ color = palette.green }) {
   );
 }
 
-export function NestingCup({ color = palette.blue }) {
-  return (
-    <>
-      <Path d="M-22-26h44l-3 22q-1 4-5 4h-28q-4 0-5-4z" fill={color.base} />
-      <Path
-        d="M13-26h9l-3 22c-.7 2.7-2.3 4-5 4h-9c2.7 0 4.3-1.3 5-4z"
-        fill={color.shade}
-      />
-      <Rect x={-24} y={-29} width={48} height={4} rx={2} fill={color.shade} />
-    </>
-  );
-}
-
 /** `color` is the roof. */
 export function ToyHouse({ color = palette.red }) {
   return (
