@@ -9,9 +9,8 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from dev.settings import DevSettings
+from littleshelf.auth.tokens import ALGORITHM, load_signing_key
 from littleshelf.errors import ForbiddenError, NotFoundError
-
-SIGNATURE_ALGORITHM = "HS256"
 
 
 class DirectoryStorage:
@@ -20,7 +19,7 @@ class DirectoryStorage:
     def __init__(self, settings: DevSettings) -> None:
         self._root = settings.data_directory / "objects"
         self._public_url = settings.public_url
-        self._secret = settings.session_secret.get_secret_value()
+        self._signing_key = load_signing_key(settings)
 
     def write_object(self, key: str, source: IO[bytes], content_type: str) -> None:
         path = self._root / key
@@ -42,12 +41,12 @@ class DirectoryStorage:
 
     def create_signed_url(self, key: str, lifetime: timedelta) -> str:
         claims = {"aud": key, "exp": datetime.now(UTC) + lifetime}
-        signature = jwt.encode(claims, self._secret, SIGNATURE_ALGORITHM)
+        signature = jwt.encode(claims, self._signing_key, ALGORITHM)
         return f"{self._public_url}/dev/objects/{key}?signature={signature}"
 
     def resolve_signed_path(self, key: str, signature: str) -> Path:
         try:
-            jwt.decode(signature, self._secret, algorithms=[SIGNATURE_ALGORITHM], audience=key)
+            jwt.decode(signature, self._signing_key, algorithms=[ALGORITHM], audience=key)
         except jwt.InvalidTokenError as error:
             raise ForbiddenError("forbidden", "signature is invalid or expired") from error
         path = self._root / key

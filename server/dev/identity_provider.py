@@ -23,7 +23,7 @@ class IssuedToken(Schema):
     nonce: str
 
 
-def load_signing_key(path: Path) -> RSAKey:
+def load_private_key(path: Path) -> RSAKey:
     """Load the key at `path`, creating it once, so that all API processes share it."""
     if not path.exists():
         path.parent.mkdir(parents=True, exist_ok=True)
@@ -38,7 +38,7 @@ def load_signing_key(path: Path) -> RSAKey:
 
 class FakeIdentityProvider:
     def __init__(self, settings: DevSettings) -> None:
-        self._key = load_signing_key(settings.data_directory / "identity-provider.pem")
+        self._key = load_private_key(settings.data_directory / "identity-provider.pem")
         self._client_ids = {
             "apple": settings.apple_client_ids[0],
             "google": settings.google_client_ids[0],

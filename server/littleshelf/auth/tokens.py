@@ -20,13 +20,17 @@ class InvalidSessionError(UnauthorizedError):
         )
 
 
+def load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.session_secret.get_secret_value(), ALGORITHM)
+
+
 def encode_session_token(auth_session: AuthSession, settings: Settings) -> str:
     claims = {
         "sub": str(auth_session.user_id),
         "sid": str(auth_session.id),
         "exp": auth_session.expires_at,
     }
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(settings), ALGORITHM)
 
 
 def decode_session_token(token: str, settings: Settings) -> UUID:
@@ -34,7 +38,7 @@ def decode_session_token(token: str, settings: Settings) -> UUID:
     try:
         claims = jwt.decode(
             token,
-            settings.session_secret.get_secret_value(),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             options={"require": ["exp", "sid"]},
         )

@@ -1,0 +1,119 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import text
+from sqlalchemy.exc import IntegrityError, ProgrammingError
+
+from littleshelf.exports.models import Export
+from littleshelf.outbox.service import enqueue_job
+from tests.support.bodies import build_child_writes
+from tests.support.callers import parse_error
+
+# Tables without a policy, which the restricted role must not be able to read at all.
+PRIVATE_TABLES = {"alembic_version", "auth_sessions", "idempotency_keys", "used_nonces", "users"}
+# Tables without a policy that hold no data of any user or family.
+SHARED_TABLES = {"sync_epoch"}
+
+INSERT_GROWTH_RECORD = text(
+    "INSERT INTO growth_records (family_id, id, child_id, date, height_cm)"
+    " VALUES (:family_id, gen_random_uuid(), :child_id, '2024-03-05', 98)"
+)
+
+
+async def populate_every_table(family):
+    await family.add_member()
+    await family.create_child_records()
+    async with family.database.begin(family_id=family.id) as session:
+        session.add(Export(family_id=family.id))
+        await enqueue_job(session, "test.job", {})
+
+
+async def list_table_names(database):
+    async with database.begin() as session:
+        return set(
+            await session.scalars(
+                text("SELECT tablename FROM pg_tables WHERE schemaname = 'public'")
+            )
+        )
+
+
+async def test_every_table_shows_the_restricted_role_exactly_one_family(
+    database, family, other_family
+):
+    await populate_every_table(family)
+    await populate_every_table(other_family)
+    table_names = await list_table_names(database) - PRIVATE_TABLES - SHARED_TABLES
+
+    visible_family_ids = {}
+    async with database.begin(family_id=family.id) as session:
+        for table_name in table_names:
+            column_name = "id" if table_name == "families" else "family_id"
+            rows = await session.scalars(text(f"SELECT {column_name}::text FROM {table_name}"))
+            visible_family_ids[table_name] = set(rows)
+
+    assert "observations" in table_names
+    assert visible_family_ids == {table_name: {family.id} for table_name in table_names}
+
+
+@pytest.mark.parametrize("table_name", sorted(PRIVATE_TABLES))
+async def test_restricted_role_cannot_read_a_private_table(database, table_name):
+    with pytest.raises(ProgrammingError, match="permission denied"):
+        async with database.begin(family_id=uuid4()) as session:
+            await session.execute(text(f"SELECT * FROM {table_name}"))
+
+
+async def test_restriction_survives_a_commit_in_the_middle_of_a_request(
+    database, family, other_family
+):
+    async with database.begin(family_id=family.id) as session:
+        await session.execute(text("SELECT 1"))
+        await session.commit()
+
+        assert list(await session.scalars(text("SELECT id::text FROM families"))) == [family.id]
+
+
+async def test_restricted_role_cannot_insert_into_another_family(database, family, other_family):
+    parameters = {"family_id": other_family.id, "child_id": other_family.child_id}
+
+    with pytest.raises(ProgrammingError, match="row-level security"):
+        async with database.begin(family_id=family.id) as session:
+            await session.execute(INSERT_GROWTH_RECORD, parameters)
+
+
+async def test_row_cannot_reference_a_child_of_another_family(database, family, other_family):
+    parameters = {"family_id": family.id, "child_id": other_family.child_id}
+
+    with pytest.raises(IntegrityError, match="foreign key"):
+        async with database.begin(family_id=family.id) as session:
+            await session.execute(INSERT_GROWTH_RECORD, parameters)
+
+
+async def test_foreign_and_unknown_child_ids_are_denied_alike(owner, other_family):
+    for child_id in (other_family.child_id, uuid4()):
+        assert parse_error(await owner.get(f"/children/{child_id}")) == (403, "forbidden")
+
+
+async def test_writes_to_a_child_of_another_family_are_denied(owner, other_family):
+    for method, path, body in build_child_writes(other_family.child_id):
+        assert parse_error(await owner.request(method, path, body)) == (403, "forbidden"), path
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+async def test_records_of_another_family_cannot_be_changed(owner, other_family, method):
+    paths = [
+        f"/children/{other_family.child_id}",
+        f"/observations/{(await other_family.create_observation())['id']}",
+        f"/growth-records/{(await other_family.create_growth_record())['id']}",
+        f"/schedule-entries/{(await other_family.create_schedule_entry())['id']}",
+    ]
+
+    for path in paths:
+        assert parse_error(await owner.request(method, path, {})) == (403, "forbidden"), path
+
+
+async def test_reusing_an_id_of_another_family_leaves_its_record_unchanged(family, other_family):
+    observation = await other_family.create_observation()
+
+    await family.create_observation(id=observation["id"], note="Same id.")
+
+    assert await other_family.owner.list_records("observation") == [observation]

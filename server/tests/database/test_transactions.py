@@ -1,0 +1,34 @@
+from dataclasses import replace
+
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from littleshelf.database.sessions import Database
+from tests.support.bodies import build_observation
+from tests.support.callers import parse_error, parse_json
+from tests.support.processes import reserve_closed_port
+
+UNAVAILABLE_ERROR = (503, "service_unavailable")
+
+
+async def test_failed_commit_is_not_acknowledged(family, owner, monkeypatch):
+    async def fail_commit(_session):
+        raise OperationalError("COMMIT", None, ConnectionResetError())
+
+    monkeypatch.setattr(AsyncSession, "commit", fail_commit)
+
+    response = await owner.post("/observations", build_observation(family.child_id))
+
+    assert parse_error(response) == UNAVAILABLE_ERROR
+
+
+async def test_health_check_passes_with_a_database(client):
+    assert parse_json(await client.get("/health")) == {"status": "ok"}
+
+
+async def test_unreachable_database_is_reported_as_unavailable(app, runtime, client):
+    with reserve_closed_port() as port:
+        database = Database(f"postgresql://127.0.0.1:{port}/absent")
+        app.state.runtime = replace(runtime, database=database)
+
+        assert parse_error(await client.get("/health")) == UNAVAILABLE_ERROR
