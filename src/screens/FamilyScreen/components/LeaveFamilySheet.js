@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  Button,
+  ConfirmSheet,
+  Notice,
+  SuccessorPicker,
+} from '../../../components';
+import { useOwnerSuccession } from '../../../hooks/useOwnerSuccession';
+import {
+  leaveFamily,
+  selectHasUnsentChanges,
+  selectIsPlusActive,
+  selectMembers,
+} from '../../../state';
+import { strings } from '../../../translations';
+
+export function LeaveFamilySheet({ family, onClose }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const succession = useOwnerSuccession();
+  const isOnlyMember = useSelector(selectMembers).length === 1;
+  const isPlusActive = useSelector(selectIsPlusActive);
+  const hasUnsentChanges = useSelector(selectHasUnsentChanges);
+
+  async function confirmLeaving() {
+    await succession.transferToSuccessor();
+    await dispatch(leaveFamily());
+  }
+
+  function openExport() {
+    onClose();
+    navigation.navigate('Export');
+  }
+
+  return (
+    <ConfirmSheet
+      title={
+        isOnlyMember
+          ? strings.family.deleteTitle(family.name)
+          : strings.family.leaveTitle(family.name)
+      }
+      message={
+        isOnlyMember
+          ? strings.family.deleteMessage
+          : strings.family.leaveMessage
+      }
+      confirmLabel={
+        isOnlyMember
+          ? strings.family.confirmDelete
+          : strings.family.confirmLeave
+      }
+      onConfirm={confirmLeaving}
+      onClose={onClose}
+    >
+      <SuccessorPicker succession={succession} />
+      {hasUnsentChanges && (
+        <Notice
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={strings.family.unsentChanges}
+        />
+      )}
+      {isPlusActive && (
+        <Notice
+          tone="info"
+          icon="card-outline"
+          message={strings.family.billingMessage}
+        />
+      )}
+      {isOnlyMember && (
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={strings.children.exportFirst}
+          onPress={openExport}
+        />
+      )}
+    </ConfirmSheet>
+  );
+}
