@@ -1,0 +1,89 @@
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ActivityTile,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components';
+import { ENVIRONMENTS } from '../../domain';
+import { useColumnCount } from '../../hooks/useColumnCount';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { spacing } from '../../theme';
+import { strings } from '../../translations';
+import { CatalogEmptyState } from './components/CatalogEmptyState';
+import { CatalogFilters } from './components/CatalogFilters';
+import { useCatalogSearch } from './hooks/useCatalogSearch';
+
+const ENVIRONMENT_OPTIONS = ENVIRONMENTS.map(value => ({
+  value,
+  label: strings.children.environments[value],
+}));
+const TILE_MARGIN = spacing.md / 2;
+
+const renderTile = ({ item }) => (
+  <ActivityTile activity={item} style={styles.tile} />
+);
+
+export function CatalogScreen() {
+  const search = useCatalogSearch();
+  const columnCount = useColumnCount();
+  const refreshControl = useRefreshControl();
+  const listRef = useRef(null);
+
+  useEffect(() => {
+    listRef.current.scrollToTop();
+  }, [search.environment]);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader title={strings.activities.title}>
+          <SegmentedControl
+            label={strings.activities.ages}
+            options={ENVIRONMENT_OPTIONS}
+            value={search.environment}
+            onChange={search.setEnvironment}
+          />
+        </ScreenHeader>
+      }
+    >
+      <FlashList
+        ref={listRef}
+        data={search.results}
+        renderItem={renderTile}
+        keyExtractor={activity => activity.id}
+        numColumns={columnCount}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.fullWidthRow}>
+            <CatalogFilters
+              filters={search.filters}
+              onChange={search.updateFilters}
+            />
+          </View>
+        }
+        ListEmptyComponent={
+          <View style={styles.fullWidthRow}>
+            <CatalogEmptyState search={search} />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    paddingHorizontal: spacing.screen - TILE_MARGIN,
+    paddingBottom: spacing.lg,
+  },
+  fullWidthRow: { paddingHorizontal: TILE_MARGIN, paddingTop: spacing.xs },
+  tile: { margin: TILE_MARGIN },
+});

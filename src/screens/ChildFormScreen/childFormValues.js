@@ -1,0 +1,36 @@
+/** The form keeps school hours while their switch is off, so turning it on again restores them. */
+export function getFormValues(child) {
+  return {
+    name: child?.name ?? '',
+    birthDate: child?.birthDate ?? null,
+    environment: child?.environment ?? '0-3',
+    hasSchoolHours: Boolean(child?.schoolStart),
+    schoolStart: child?.schoolStart ?? '08:30',
+    schoolEnd: child?.schoolEnd ?? '12:30',
+    schoolWeekdays: child?.schoolWeekdays ?? [1, 2, 3, 4, 5],
+  };
+}
+
+export function getChildFields({
+  hasSchoolHours,
+  schoolStart,
+  schoolEnd,
+  schoolWeekdays,
+  ...profile
+}) {
+  const schoolHours = hasSchoolHours
+    ? { schoolStart, schoolEnd, schoolWeekdays }
+    : { schoolStart: null, schoolEnd: null };
+  return { ...profile, ...schoolHours };
+}
+
+/** Only edited fields are sent, so another member's edit to a different field survives. */
+export function getChangedChildFields(initialValues, values) {
+  const initialFields = getChildFields(initialValues);
+  return Object.fromEntries(
+    Object.entries(getChildFields(values)).filter(
+      ([name, value]) =>
+        JSON.stringify(value) !== JSON.stringify(initialFields[name]),
+    ),
+  );
+}

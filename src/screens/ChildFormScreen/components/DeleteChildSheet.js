@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, ConfirmSheet, showToast } from '../../../components';
+import { deleteChild, selectChildRecordCounts } from '../../../state';
+import { strings } from '../../../translations';
+
+export function DeleteChildSheet({ child, onClose }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const recordCounts = useSelector(state =>
+    selectChildRecordCounts(state, child.id),
+  );
+
+  async function deleteProfile() {
+    await dispatch(deleteChild(child.id));
+    navigation.goBack();
+    showToast(strings.children.deleted(child.name));
+  }
+
+  function openExport() {
+    onClose();
+    navigation.navigate('Export');
+  }
+
+  return (
+    <ConfirmSheet
+      title={strings.children.deleteTitle(child.name)}
+      message={strings.children.deleteMessage(recordCounts)}
+      confirmLabel={strings.children.confirmDelete}
+      onConfirm={deleteProfile}
+      onClose={onClose}
+    >
+      <Button
+        variant="secondary"
+        icon="download-outline"
+        label={strings.children.exportFirst}
+        onPress={openExport}
+      />
+    </ConfirmSheet>
+  );
+}

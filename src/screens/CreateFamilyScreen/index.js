@@ -1,0 +1,53 @@
+import { useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+import {
+  Button,
+  FormTextField,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+} from '../../components';
+import { LIMITS } from '../../domain';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { createFamily } from '../../state';
+import { strings } from '../../translations';
+
+export function CreateFamilyScreen() {
+  const dispatch = useDispatch();
+  const { control, handleSubmit } = useForm({ defaultValues: { name: '' } });
+  const creation = useAsyncAction(({ name }) => dispatch(createFamily(name)));
+  const submitForm = handleSubmit(creation.run);
+  return (
+    <Screen
+      header={<ScreenHeader />}
+      footer={
+        <Button
+          label={strings.onboarding.continue}
+          isLoading={creation.isRunning}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScreenTitle
+        title={strings.onboarding.createTitle}
+        description={strings.onboarding.createDescription}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        limits={LIMITS.familyNameLength}
+        label={strings.onboarding.familyName}
+        placeholder={strings.onboarding.familyNamePlaceholder}
+        requiredMessage={strings.onboarding.familyNameRequired}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      {creation.errorMessage && (
+        <Notice tone="danger" message={creation.errorMessage} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { Button, Screen, ScreenTitle } from '../../components';
+import { selectRemovalNotice, signOut } from '../../state';
+import { spacing } from '../../theme';
+import { strings } from '../../translations';
+import { RemovalNotice } from './components/RemovalNotice';
+import { SetupOption } from './components/SetupOption';
+
+export function FamilySetupScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const removalNotice = useSelector(selectRemovalNotice);
+  if (removalNotice) {
+    return <RemovalNotice {...removalNotice} />;
+  }
+  return (
+    <Screen contentStyle={styles.content}>
+      <ScreenTitle
+        title={strings.onboarding.setupTitle}
+        description={strings.onboarding.setupDescription}
+      />
+      <SetupOption
+        illustration="createFamily"
+        title={strings.onboarding.createFamily}
+        description={strings.onboarding.createFamilyDescription}
+        onPress={() => navigation.navigate('CreateFamily')}
+      />
+      <SetupOption
+        illustration="joinFamily"
+        title={strings.onboarding.joinFamily}
+        description={strings.onboarding.joinFamilyDescription}
+        onPress={() => navigation.navigate('JoinFamily')}
+      />
+      <View style={styles.accountActions}>
+        <Button
+          variant="text"
+          label={strings.onboarding.signOut}
+          onPress={() => dispatch(signOut())}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.xxl },
+  accountActions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xl,
+    marginTop: 'auto',
+  },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  NoChildState,
+  ReadOnlyNotice,
+  Screen,
+  SyncNotices,
+} from '../../components';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { selectSelectedChild } from '../../state';
+import { spacing } from '../../theme';
+import { EnvironmentOffer } from './components/EnvironmentOffer';
+import { Greeting } from './components/Greeting';
+import { ShelfPreview } from './components/ShelfPreview';
+import { Shortcuts } from './components/Shortcuts';
+import { Suggestions } from './components/Suggestions';
+import { TodayHeader } from './components/TodayHeader';
+
+export function TodayScreen() {
+  const child = useSelector(selectSelectedChild);
+  const refreshControl = useRefreshControl();
+  return (
+    <Screen header={<TodayHeader />} refreshControl={refreshControl}>
+      <View style={styles.greeting}>
+        <Greeting />
+      </View>
+      <SyncNotices />
+      {child ? (
+        <>
+          <ReadOnlyNotice child={child} />
+          <EnvironmentOffer child={child} />
+          <Suggestions key={child.id} child={child} />
+          <ShelfPreview child={child} />
+          <Shortcuts />
+        </>
+      ) : (
+        <NoChildState />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { gap: spacing.xs },
+});
