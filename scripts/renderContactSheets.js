@@ -4,11 +4,11 @@
  *
  * Usage: npm run contact-sheets -- [--draft scenes.toml] [--output directory] [id ...]
  */
-const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 const { chromium } = require('@playwright/test');
+const { findChromium } = require('./findChromium');
 const esbuild = require('esbuild');
 const {
   readCatalogScenes,
@@ -66,9 +66,7 @@ async function renderContactSheets(scenes, outputDirectory) {
   const bundle = buildSheetBundle();
   const html = `<style>${buildFontFaces()} body { margin: 0; }</style><div id="root"></div>`;
   const browser = await chromium.launch({
-    executablePath: execFileSync('which', ['chromium'], {
-      encoding: 'utf8',
-    }).trim(),
+    executablePath: findChromium(),
   });
   try {
     for (let index = 0; index * SCENES_PER_SHEET < scenes.length; index++) {

@@ -1,0 +1,55 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Little Shelf preview</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/fonts.css" />
+    <link rel="stylesheet" href="/preview.css" />
+    <script type="module" src="/panel.js"></script>
+  </head>
+  <body>
+    <iframe title="Phone" src="/phone" allow="clipboard-write"></iframe>
+    <aside>
+      <h1>Little Shelf preview</h1>
+      <p>
+        These controls stand in for the sign-in providers, the store and the
+        push service.
+      </p>
+      <form>
+        <label>
+          Sign in as
+          <select name="login">
+            <option value="owner">Mom, owner of the sample family</option>
+            <option value="member">Dad, member</option>
+            <option value="grandparent">Grandma, member</option>
+            <option value="new">A new parent</option>
+          </select>
+        </label>
+        <label>
+          Sign-in
+          <select name="signInResult">
+            <option value="succeeds">Succeeds</option>
+            <option value="cancels">Is cancelled</option>
+            <option value="fails">Fails</option>
+          </select>
+        </label>
+        <label>
+          Camera and photo library
+          <select name="photoAccess">
+            <option value="granted">Allowed</option>
+            <option value="denied">Permission denied</option>
+            <option value="unavailable">Unavailable</option>
+          </select>
+        </label>
+      </form>
+      <p>
+        A private window is a second phone. To go offline, use the Network tab
+        of the browser’s developer tools.
+      </p>
+      <h2>Outside the app</h2>
+      <ul id="events"></ul>
+    </aside>
+  </body>
+</html>

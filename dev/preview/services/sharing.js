@@ -1,0 +1,5 @@
+export function createSharingService({ logEvent }) {
+  return {
+    shareText: async text => logEvent('Shared', text),
+  };
+}
