@@ -1,6 +1,9 @@
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.billing_router import create_billing_router
+from dev.billing_store import FakeBillingStore
+from dev.directory_push import DirectoryPushSender, create_push_router
 from dev.directory_storage import DirectoryStorage, create_storage_router
 from dev.identity_provider import FakeIdentityProvider
 from dev.identity_router import create_identity_router
@@ -14,6 +17,8 @@ def create_dev_app(settings: DevSettings, services: Services) -> FastAPI:
     app = create_app(settings, services)
     dev_routers = [
         create_identity_router(FakeIdentityProvider(settings)),
+        create_billing_router(FakeBillingStore(settings)),
+        create_push_router(DirectoryPushSender(settings)),
         create_storage_router(DirectoryStorage(settings)),
     ]
     for router in dev_routers:

@@ -1,6 +1,7 @@
 """A stand-in for Apple and Google. Its tokens pass through the real `IdentityVerifier`."""
 
 import os
+import re
 import secrets
 import tempfile
 import time
@@ -40,8 +41,8 @@ class FakeIdentityProvider:
     def __init__(self, settings: DevSettings) -> None:
         self._key = load_private_key(settings.data_directory / "identity-provider.pem")
         self._client_ids = {
-            "apple": settings.apple_client_ids[0],
-            "google": settings.google_client_ids[0],
+            "apple": settings.apple_bundle_id,
+            "google": settings.google_client_id,
         }
 
     async def fetch_key_set(self, _provider: AuthProvider) -> KeySet:
@@ -56,7 +57,7 @@ class FakeIdentityProvider:
             "sub": subject,
             "exp": int(time.time()) + TOKEN_LIFETIME_SECONDS,
             "nonce": hash_nonce(nonce),
-            "email": f"{subject}@example.com",
+            "email": re.sub(r"[^A-Za-z0-9_-]", "-", subject)[:64] + "@example.com",
             "email_verified": True,
             **claims,
         }

@@ -16,7 +16,8 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("--reset", action="store_true", help="drop the database first")
     arguments = parser.parse_args()
-    database_url = DevSettings().database_url
+    settings = DevSettings()
+    database_url = settings.database_url
 
     try:
         if arguments.reset:
@@ -28,7 +29,7 @@ def main() -> None:
         reason = str(error.orig).splitlines()[0]
         sys.exit(f"Cannot connect to PostgreSQL at {url}; start it or set DATABASE_URL ({reason})")
     migrate_database(database_url)
-    asyncio.run(load_sample_family(database_url))
+    asyncio.run(load_sample_family(settings))
 
 
 if __name__ == "__main__":

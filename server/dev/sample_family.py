@@ -11,6 +11,9 @@ from uuid import uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.billing_store import FakeBillingStore
+from dev.settings import DevSettings
+from littleshelf.billing.service import bind_subscription
 from littleshelf.children.models import Child
 from littleshelf.database.base import FamilyRecord
 from littleshelf.database.sessions import Database
@@ -132,7 +135,6 @@ async def insert_family(session: AsyncSession, sample: Sample, users: list[User]
     family = Family(
         name=sample["name"],
         owner_id=users[0].id,
-        plus_expires_at=get_past_time(0) + timedelta(days=365),
         created_at=get_past_time(sample["created_days_ago"]),
     )
     await save_with_new_invite_code(session, family)
@@ -163,10 +165,17 @@ async def insert_child(
         session.add(record)
 
 
-async def load_sample_family(database_url: str) -> None:
+async def subscribe_family(session: AsyncSession, family: Family, store: FakeBillingStore) -> None:
+    store.set_expiry(family.owner_id, get_past_time(0) + timedelta(days=365))
+    entitlement = store.sign_entitlement(family.owner_id)
+    status = await store.verify_entitlement(entitlement)
+    await bind_subscription(session, family=family, entitlement=entitlement, status=status)
+
+
+async def load_sample_family(settings: DevSettings) -> None:
     """Insert the sample family, unless one of its accounts exists."""
     sample = tomllib.loads(SAMPLE_PATH.read_text(encoding="utf-8"))
-    database = Database(database_url)
+    database = Database(settings.database_url)
     async with database.begin() as session:
         if await session.scalar(select(User.id).where(User.subject.in_(sample["members"]))) is None:
             users = [
@@ -179,6 +188,7 @@ async def load_sample_family(database_url: str) -> None:
                 for subject, display_name in sample["members"].items()
             ]
             family = await insert_family(session, sample, users)
+            await subscribe_family(session, family, FakeBillingStore(settings))
             for child_sample in sample["children"]:
                 await insert_child(session, child_sample, family, users)
     await database.close()

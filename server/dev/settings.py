@@ -18,8 +18,9 @@ class DevSettings(Settings):
     # Replaces the database name in DATABASE_URL, to use another database on the same server.
     database_name: str | None = None
     session_secret: SecretStr = SecretStr("development-only-session-secret-0")
-    apple_client_ids: list[str] = Field(default=["dev-apple-client"])
-    google_client_ids: list[str] = Field(default=["dev-google-client"])
+    apple_bundle_id: str = "dev-apple-client"
+    apple_services_id: str = "dev-apple-browser-client"
+    google_client_id: str = "dev-google-client"
     public_url: str = "http://127.0.0.1:8000"
     # Empty means the application's database, so that development needs no Redis.
     broker_url: str = ""

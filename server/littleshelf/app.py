@@ -7,13 +7,16 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from littleshelf.auth.browser_router import router as browser_auth_router
 from littleshelf.auth.router import router as auth_router
+from littleshelf.billing.router import router as billing_router
 from littleshelf.catalog.loader import load_catalog
 from littleshelf.catalog.router import router as catalog_router
 from littleshelf.children.router import router as children_router
 from littleshelf.families.router import router as families_router
 from littleshelf.growth.router import router as growth_router
 from littleshelf.inbox.router import router as inbox_router
+from littleshelf.mail.router import router as mail_router
 from littleshelf.observations.router import router as observations_router
 from littleshelf.readiness.router import router as readiness_router
 from littleshelf.reflections.router import router as reflections_router
@@ -44,6 +47,9 @@ ROUTERS = [
     families_router,
     users_router,
     auth_router,
+    browser_auth_router,
+    billing_router,
+    mail_router,
     health_router,
 ]
 

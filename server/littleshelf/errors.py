@@ -43,6 +43,13 @@ class InvalidFieldError(UnprocessableError):
         super().__init__("validation_error", f"{field_name}: {reason}")
 
 
+class TooManyRequestsError(ApiError):
+    status_code = 429
+
+    def __init__(self, message: str, *, retry_after_seconds: int) -> None:
+        super().__init__("rate_limited", message, {"Retry-After": str(retry_after_seconds)})
+
+
 class ServiceUnavailableError(ApiError):
     status_code = 503
 

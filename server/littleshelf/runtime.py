@@ -4,9 +4,13 @@ from typing import Annotated, cast
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 
+from littleshelf.auth.apple_client import AppleClient
 from littleshelf.auth.identity import IdentityVerifier
+from littleshelf.billing.verifier import EntitlementVerifier
 from littleshelf.catalog.service import Catalog
 from littleshelf.database.sessions import Database
+from littleshelf.mail.sender import MailSender
+from littleshelf.push.sender import PushSender
 from littleshelf.settings import Settings
 from littleshelf.storage.interface import ObjectStorage
 
@@ -16,7 +20,11 @@ class Services:
     """Adapters for external systems. Each entry point supplies its own."""
 
     identity_verifier: IdentityVerifier
+    apple_client: AppleClient
+    entitlement_verifier: EntitlementVerifier
     object_storage: ObjectStorage
+    push_sender: PushSender
+    mail_sender: MailSender
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -10,10 +10,15 @@ from datetime import timedelta
 
 from celery import Celery
 
+from littleshelf.auth import apple_tasks
 from littleshelf.auth import tasks as auth_tasks
+from littleshelf.billing import tasks as billing_tasks
 from littleshelf.catalog.loader import load_catalog
 from littleshelf.idempotency import tasks as idempotency_tasks
+from littleshelf.mail import tasks as mail_tasks
 from littleshelf.outbox.runner import JobHandler, run_due_jobs
+from littleshelf.push import tasks as push_tasks
+from littleshelf.reminders import tasks as reminder_tasks
 from littleshelf.runtime import Runtime, Services, create_runtime
 from littleshelf.settings import Settings
 from littleshelf.storage import tasks as storage_tasks
@@ -21,6 +26,11 @@ from littleshelf.storage import tasks as storage_tasks
 PeriodicTask = Callable[[Runtime], Awaitable[None]]
 
 JOB_HANDLERS: dict[str, JobHandler] = {
+    **apple_tasks.JOB_HANDLERS,
+    **billing_tasks.JOB_HANDLERS,
+    **mail_tasks.JOB_HANDLERS,
+    **push_tasks.JOB_HANDLERS,
+    **reminder_tasks.JOB_HANDLERS,
     **storage_tasks.JOB_HANDLERS,
 }
 
@@ -31,6 +41,9 @@ async def drain_outbox(runtime: Runtime) -> None:
 
 PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
     drain_outbox: timedelta(seconds=2),
+    reminder_tasks.enqueue_due_reminders: timedelta(seconds=20),
+    billing_tasks.enqueue_due_verifications: timedelta(seconds=30),
+    mail_tasks.enqueue_due_weekly_emails: timedelta(minutes=1),
     auth_tasks.delete_expired_credentials: timedelta(hours=1),
     idempotency_tasks.delete_expired_keys: timedelta(hours=1),
 }

@@ -9,7 +9,7 @@ def test_release_api_refuses_to_start_without_secrets_and_client_ids():
     result = run_module("littleshelf.release.api")
 
     assert result.returncode == 1
-    for setting_name in ("session_secret", "apple_client_ids", "google_client_ids"):
+    for setting_name in ("session_secret", "apple_services_id", "google_client_id"):
         assert setting_name in result.stderr
 
 
@@ -34,8 +34,8 @@ def test_prepare_database_reports_an_unreachable_server_in_one_line():
 
 
 async def test_sample_family_is_loaded_once(settings, client):
-    await load_sample_family(settings.database_url)
-    await load_sample_family(settings.database_url)
+    await load_sample_family(settings)
+    await load_sample_family(settings)
 
     grandparent = await sign_in(client, subject="sample-grandparent")
 

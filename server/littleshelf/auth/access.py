@@ -1,8 +1,9 @@
 """Resolves a session id to a user and their membership. Runs on every request."""
 
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.auth.context import MemberContext, UserContext
@@ -11,6 +12,7 @@ from littleshelf.auth.tokens import InvalidSessionError
 from littleshelf.database.sessions import restrict_to_family
 from littleshelf.errors import ForbiddenError
 from littleshelf.families.models import Family, Member, is_plus_active
+from littleshelf.rate_limits.service import WRITE_LIMIT
 
 SELECT_SESSION = (
     select(AuthSession.user_id, Member.family_id, Member.role, Family.plus_expires_at)
@@ -27,6 +29,7 @@ SELECT_CALLER_AND_LOCK_FAMILY = (
     .join(Family, Family.id == Member.family_id)
     .with_for_update(key_share=True, of=[Family, Member])
 )
+BEGIN_MEMBER_WRITE = WRITE_LIMIT.build_counting_query(SELECT_CALLER_AND_LOCK_FAMILY.cte("caller"))
 
 
 class NotAMemberError(ForbiddenError):
@@ -34,22 +37,31 @@ class NotAMemberError(ForbiddenError):
         super().__init__("not_a_member", "The caller is not a member of a family")
 
 
-async def authenticate_user(
-    session: AsyncSession, auth_session_id: UUID, *, lock_family: bool = False
-) -> UserContext:
-    """Load the caller in one statement.
-
-    Every write passes `lock_family`. The lock serializes a family's writes, which keeps change
-    log revisions in commit order and makes checks such as the member limit free of races.
-    """
-    parameters = {"auth_session_id": auth_session_id}
-    row = None
-    if lock_family:
-        row = (await session.execute(SELECT_CALLER_AND_LOCK_FAMILY, parameters)).first()
-    if row is None:
-        row = (await session.execute(SELECT_CALLER, parameters)).first()
+async def authenticate_user(session: AsyncSession, auth_session_id: UUID) -> UserContext:
+    """Load the caller in one statement."""
+    row = (await session.execute(SELECT_CALLER, {"auth_session_id": auth_session_id})).first()
     if row is None:
         raise InvalidSessionError
+    return build_user_context(session, auth_session_id, row)
+
+
+async def authenticate_writer(session: AsyncSession, auth_session_id: UUID) -> UserContext:
+    """Load the caller, lock their family and count the write, in one statement for a member.
+
+    The lock serializes a family's writes, which keeps change log revisions in commit order and
+    makes checks such as the member limit free of races.
+    """
+    row = (await session.execute(BEGIN_MEMBER_WRITE, {"auth_session_id": auth_session_id})).first()
+    if row is None:
+        await WRITE_LIMIT.count_request(session, auth_session_id)
+        return await authenticate_user(session, auth_session_id)
+    WRITE_LIMIT.enforce(row.request_count, row.time_remaining)
+    return build_user_context(session, auth_session_id, row)
+
+
+def build_user_context(
+    session: AsyncSession, auth_session_id: UUID, row: Row[*tuple[Any, ...]]
+) -> UserContext:
     return UserContext(
         session=session,
         user_id=row.user_id,

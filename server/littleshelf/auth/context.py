@@ -6,6 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from littleshelf.errors import ForbiddenError
 
 
+class OwnerRequiredError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__("owner_required", "This operation requires the role 'owner'")
+
+
 @dataclass(frozen=True, kw_only=True)
 class UserContext:
     """A signed-in caller and a transaction that can reach the account tables.
@@ -33,4 +38,4 @@ class MemberContext:
 
     def require_owner(self) -> None:
         if not self.is_owner:
-            raise ForbiddenError("owner_required", "This operation requires the role 'owner'")
+            raise OwnerRequiredError

@@ -10,12 +10,15 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Header, Request
+from fastapi.exceptions import RequestValidationError
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from littleshelf.auth.access import authenticate_user, restrict_to_membership
+from littleshelf.auth.access import authenticate_user, authenticate_writer, restrict_to_membership
 from littleshelf.auth.context import MemberContext, UserContext
 from littleshelf.auth.tokens import InvalidSessionError, decode_session_token
-from littleshelf.idempotency.service import record_idempotency_key
+from littleshelf.errors import ApiError
+from littleshelf.idempotency.service import ReplayedRequestError, record_idempotency_key
+from littleshelf.rate_limits.service import WRITE_LIMIT, RateLimit
 from littleshelf.runtime import Runtime, get_runtime
 
 BearerCredentials = Annotated[
@@ -54,10 +57,24 @@ async def begin_write(
 ) -> AsyncIterator[UserContext]:
     """Open a transaction that holds the family lock and has recorded `idempotency_key`."""
     auth_session_id = decode_credentials(runtime, credentials)
+    context = None
+    try:
+        async with runtime.database.begin() as session:
+            context = await authenticate_writer(session, auth_session_id)
+            await record_idempotency_key(session, user_id=context.user_id, key=idempotency_key)
+            yield context
+    except (ApiError, RequestValidationError, ReplayedRequestError):
+        if context is not None:
+            # The rollback undid the count, and refused writes are limited too.
+            await count_request_separately(runtime, WRITE_LIMIT, auth_session_id)
+        raise
+
+
+async def count_request_separately(
+    runtime: Runtime, limit: RateLimit, auth_session_id: UUID
+) -> None:
     async with runtime.database.begin() as session:
-        context = await authenticate_user(session, auth_session_id, lock_family=True)
-        await record_idempotency_key(session, user_id=context.user_id, key=idempotency_key)
-        yield context
+        await limit.count_request(session, auth_session_id)
 
 
 async def provide_user_read(

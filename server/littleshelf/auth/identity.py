@@ -17,13 +17,10 @@ from littleshelf.errors import ServiceUnavailableError, UnauthorizedError
 from littleshelf.settings import Settings
 from littleshelf.users.models import AuthProvider
 
+APPLE_ISSUER = "https://appleid.apple.com"
 ISSUERS: Mapping[AuthProvider, Sequence[str]] = {
-    "apple": ["https://appleid.apple.com"],
+    "apple": [APPLE_ISSUER],
     "google": ["https://accounts.google.com", "accounts.google.com"],
-}
-KEY_SET_URLS: Mapping[AuthProvider, str] = {
-    "apple": "https://appleid.apple.com/auth/keys",
-    "google": "https://www.googleapis.com/oauth2/v3/certs",
 }
 KEY_SET_MAX_AGE = timedelta(hours=1)
 KEY_SET_MIN_REFETCH_INTERVAL = timedelta(minutes=1)
@@ -42,6 +39,7 @@ class InvalidIdentityTokenError(UnauthorizedError):
 @dataclass(frozen=True, kw_only=True)
 class Identity:
     provider: AuthProvider
+    client_id: str
     subject: str
     name: str | None
     verified_email: str | None
@@ -53,10 +51,11 @@ def hash_nonce(nonce: str) -> str:
     return hashlib.sha256(nonce.encode()).hexdigest()
 
 
-async def fetch_provider_key_set(provider: AuthProvider) -> KeySet:
+async def fetch_provider_key_set(settings: Settings, provider: AuthProvider) -> KeySet:
+    url = f"{settings.apple_url}/auth/keys" if provider == "apple" else settings.google_key_set_url
     try:
         async with httpx.AsyncClient(timeout=5) as client:
-            response = await client.get(KEY_SET_URLS[provider])
+            response = await client.get(url)
         return KeySet.import_key_set(response.raise_for_status().json())
     except (httpx.HTTPError, ValueError) as error:
         logger.warning("Fetching the key set of %s failed: %r", provider, error)
@@ -66,8 +65,8 @@ async def fetch_provider_key_set(provider: AuthProvider) -> KeySet:
 class IdentityVerifier:
     def __init__(self, settings: Settings, fetch_key_set: KeySetFetcher) -> None:
         self._client_ids: Mapping[AuthProvider, list[str]] = {
-            "apple": settings.apple_client_ids,
-            "google": settings.google_client_ids,
+            "apple": [settings.apple_bundle_id, settings.apple_services_id],
+            "google": [settings.google_client_id],
         }
         self._fetch_key_set = fetch_key_set
         self._key_sets: dict[AuthProvider, KeySet] = {}
@@ -96,6 +95,7 @@ class IdentityVerifier:
         is_email_verified = claims.get("email_verified") in (True, "true")
         return Identity(
             provider=provider,
+            client_id=claims["aud"],
             subject=claims["sub"],
             name=claims.get("given_name") or claims.get("name"),
             verified_email=claims.get("email") if is_email_verified else None,

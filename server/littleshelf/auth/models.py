@@ -25,3 +25,15 @@ class UsedNonce(Model):
 
     nonce_hash: Mapped[str] = mapped_column(primary_key=True)
     expires_at: Mapped[datetime]
+
+
+class AppleRefreshToken(Model):
+    """Kept only to be revoked. It is useless without the private key that signs client secrets."""
+
+    __tablename__ = "apple_refresh_tokens"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    client_id: Mapped[str] = mapped_column(primary_key=True)
+    token: Mapped[str]

@@ -1,9 +1,11 @@
-from typing import Annotated
+from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import BaseModel, Field
 
 from littleshelf.schemas import RequestSchema, Schema
 from littleshelf.users.schemas import MAX_DISPLAY_NAME_LENGTH, UserRead
+
+CallbackOutcome = Literal["authorized", "cancelled", "failed"]
 
 
 class SignInRequest(RequestSchema):
@@ -22,3 +24,31 @@ class SessionTokenResponse(Schema):
 
 class SignInResponse(SessionTokenResponse):
     user: UserRead
+
+
+class AuthorizationUrlRequest(RequestSchema):
+    nonce_hash: Annotated[
+        str, Field(pattern=r"^[0-9a-f]{64}$", description="The SHA-256 of the nonce, in hex.")
+    ]
+
+
+class AuthorizationUrlResponse(Schema):
+    authorization_url: str
+
+
+class CallbackForm(BaseModel):
+    """An OpenID Connect `form_post` response. Only Apple sends `code` and `user`."""
+
+    state: str = ""
+    error: str = ""
+    id_token: str = ""
+    code: Annotated[str, Field(pattern=r"^[ -~]*$")] = ""
+    user: str = ""
+
+
+class AppleUserName(RequestSchema):
+    first_name: Annotated[str, Field(max_length=MAX_DISPLAY_NAME_LENGTH)]
+
+
+class AppleUser(RequestSchema):
+    name: AppleUserName

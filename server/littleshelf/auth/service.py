@@ -5,7 +5,9 @@ from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from littleshelf.auth.apple_tasks import enqueue_code_exchange
 from littleshelf.auth.context import UserContext
+from littleshelf.auth.handoff import HANDOFF_PREFIX, ProviderCredentials, decrypt_credentials
 from littleshelf.auth.identity import Identity, InvalidIdentityTokenError
 from littleshelf.auth.models import AuthSession, UsedNonce
 from littleshelf.auth.schemas import SignInRequest, SignInResponse
@@ -23,12 +25,19 @@ DEFAULT_DISPLAY_NAME = "Caregiver"
 async def sign_in(
     runtime: Runtime, *, provider: AuthProvider, body: SignInRequest
 ) -> SignInResponse:
+    credentials = extract_credentials(body, runtime.settings)
     identity = await runtime.services.identity_verifier.verify_token(
-        provider, token=body.identity_token, nonce=body.nonce
+        provider, token=credentials.identity_token, nonce=body.nonce
     )
     async with runtime.database.begin() as session:
         await consume_nonce(session, identity=identity)
-        user_id = await upsert_user(session, identity=identity, display_name=body.display_name)
+        user_id = await upsert_user(
+            session, identity=identity, display_name=credentials.display_name
+        )
+        if provider == "apple" and credentials.authorization_code:
+            await enqueue_code_exchange(
+                session, identity=identity, code=credentials.authorization_code
+            )
         auth_session = AuthSession(user_id=user_id, expires_at=datetime.now(UTC) + SESSION_LIFETIME)
         session.add(auth_session)
         await session.flush()
@@ -36,6 +45,12 @@ async def sign_in(
             session_token=encode_session_token(auth_session, runtime.settings),
             user=await get_profile(session, auth_session_id=auth_session.id),
         )
+
+
+def extract_credentials(body: SignInRequest, settings: Settings) -> ProviderCredentials:
+    if body.identity_token.startswith(HANDOFF_PREFIX):
+        return decrypt_credentials(body.identity_token, settings)
+    return ProviderCredentials(**body.model_dump(exclude={"nonce"}))
 
 
 async def consume_nonce(session: AsyncSession, *, identity: Identity) -> None:

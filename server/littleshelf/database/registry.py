@@ -1,14 +1,17 @@
 """Imports every model, so that `metadata` describes the whole schema."""
 
 import littleshelf.auth.models
+import littleshelf.billing.models
 import littleshelf.children.models
 import littleshelf.exports.models
 import littleshelf.families.models
 import littleshelf.growth.models
 import littleshelf.idempotency.models
 import littleshelf.inbox.models
+import littleshelf.mail.models
 import littleshelf.observations.models
 import littleshelf.outbox.models
+import littleshelf.rate_limits.models
 import littleshelf.readiness.models
 import littleshelf.reflections.models
 import littleshelf.schedule.models

@@ -5,7 +5,8 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from littleshelf.auth.context import MemberContext, UserContext
+from littleshelf.auth.access import NotAMemberError
+from littleshelf.auth.context import MemberContext, OwnerRequiredError, UserContext
 from littleshelf.database.sessions import restrict_to_family
 from littleshelf.errors import ConflictError, UnprocessableError
 from littleshelf.families.invite_codes import normalize_invite_code, save_with_new_invite_code
@@ -81,6 +82,20 @@ async def get_family(context: MemberContext, *, family_id: UUID) -> Family:
     return family
 
 
+async def get_owned_family(context: UserContext) -> Family:
+    """Return the family that the caller owns, leaving the transaction unrestricted."""
+    if context.family_id is None:
+        raise NotAMemberError
+    if not context.is_owner:
+        raise OwnerRequiredError
+    return await context.session.get_one(Family, context.family_id)
+
+
+async def lock_family(session: AsyncSession, family_id: UUID) -> Family | None:
+    """Take the lock that a member's write holds, on a family other than the caller's."""
+    return await session.get(Family, family_id, with_for_update={"key_share": True})
+
+
 async def get_member(context: MemberContext, *, user_id: UUID) -> Member:
     member = await context.session.get(Member, (context.family_id, user_id))
     if member is None:
@@ -111,24 +126,26 @@ async def remove_member(context: MemberContext, *, family_id: UUID, user_id: UUI
     family = await get_family(context, family_id=family_id)
     if user_id != context.user_id:
         context.require_owner()
+    if not await is_deleted(context, Member, user_id):
+        member = await get_member(context, user_id=user_id)
+        await end_membership(context.session, family=family, user_id=member.user_id)
+
+
+async def end_membership(session: AsyncSession, *, family: Family, user_id: UUID) -> None:
     if user_id == family.owner_id:
-        await delete_family(context)
-    elif not await is_deleted(context, Member, user_id):
-        await context.session.delete(await get_member(context, user_id=user_id))
+        await delete_family(session, family_id=family.id)
+    else:
+        await session.execute(delete(Member).filter_by(family_id=family.id, user_id=user_id))
         # The departed member knows the current code.
-        await save_with_new_invite_code(context.session, family)
+        await save_with_new_invite_code(session, family)
 
 
-async def delete_family(context: MemberContext) -> None:
-    """Delete every row and stored object of the family, whose only member must be the caller."""
-    session = context.session
-    member_count = await session.scalar(
-        select(func.count()).where(Member.family_id == context.family_id)
-    )
-    if member_count != 1:
+async def delete_family(session: AsyncSession, *, family_id: UUID) -> None:
+    """Delete every row and stored object of the family, whose only member must be its owner."""
+    if await session.scalar(select(func.count()).where(Member.family_id == family_id)) != 1:
         raise ConflictError(
             "ownership_transfer_required",
             "The owner must transfer ownership or remove the other members first",
         )
-    await session.execute(delete(Family).where(Family.id == context.family_id))
-    await enqueue_family_object_deletion(session, context.family_id)
+    await session.execute(delete(Family).where(Family.id == family_id))
+    await enqueue_family_object_deletion(session, family_id)

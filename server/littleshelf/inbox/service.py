@@ -7,24 +7,35 @@ from littleshelf.auth.context import MemberContext
 from littleshelf.families.models import Family
 from littleshelf.inbox.models import InboxItem
 from littleshelf.observations.models import Observation
+from littleshelf.push.tasks import SEND_PUSH_JOB
 from littleshelf.records import InaccessibleRecordError, get_record
 
-INSERT_OBSERVATION_ITEMS = text("""
-    INSERT INTO inbox_items
-        (family_id, id, recipient_id, type, target_ref, actor_id, child_id, read, created_at)
-    SELECT family_id, gen_random_uuid(), user_id, 'observation', :target_ref, :actor_id,
-        :child_id, false, now()
-    FROM members
-    WHERE family_id = :family_id AND user_id <> :actor_id
-""")
+# One statement, because it runs for every new note. A NULL recipient_id means every other member.
+INSERT_ITEMS_AND_PUSH_JOBS = text("""
+    WITH item AS (
+        INSERT INTO inbox_items
+            (family_id, id, recipient_id, type, target_ref, actor_id, child_id, read, created_at)
+        SELECT family_id, gen_random_uuid(), user_id, :type, :target_ref, :actor_id, :child_id,
+            false, now()
+        FROM members
+        WHERE family_id = :family_id
+            AND user_id <> :actor_id
+            AND user_id = coalesce(:recipient_id, user_id)
+        RETURNING family_id, id
+    )
+    INSERT INTO outbox_jobs (name, payload)
+    SELECT :job_name, jsonb_build_object('family_id', family_id, 'inbox_item_id', id) FROM item
+""").bindparams(job_name=SEND_PUSH_JOB)
 
 
 async def notify_observation_created(session: AsyncSession, *, observation: Observation) -> None:
-    """Add an inbox item for every member except the author, in one statement."""
+    """Add an inbox item and a push for every member except the author."""
     await session.execute(
-        INSERT_OBSERVATION_ITEMS,
+        INSERT_ITEMS_AND_PUSH_JOBS,
         {
             "family_id": observation.family_id,
+            "recipient_id": None,
+            "type": "observation",
             "target_ref": str(observation.id),
             "actor_id": observation.author_id,
             "child_id": observation.child_id,
@@ -33,16 +44,18 @@ async def notify_observation_created(session: AsyncSession, *, observation: Obse
 
 
 async def notify_member_joined(session: AsyncSession, *, family: Family, user_id: UUID) -> None:
-    session.add(
-        InboxItem(
-            family_id=family.id,
-            recipient_id=family.owner_id,
-            type="member_joined",
-            target_ref=str(user_id),
-            actor_id=user_id,
-        )
+    """Add an inbox item and a push for the owner."""
+    await session.execute(
+        INSERT_ITEMS_AND_PUSH_JOBS,
+        {
+            "family_id": family.id,
+            "recipient_id": family.owner_id,
+            "type": "member_joined",
+            "target_ref": str(user_id),
+            "actor_id": user_id,
+            "child_id": None,
+        },
     )
-    await session.flush()
 
 
 async def update_inbox_item(context: MemberContext, *, item_id: UUID, read: bool) -> InboxItem:

@@ -24,4 +24,7 @@ class User(Model):
     reminder_time: Mapped[str] = mapped_column(default="19:00")
     time_zone: Mapped[str] = mapped_column(default="UTC")
     weekly_email_enabled: Mapped[bool] = mapped_column(default=False)
+    # Derived from the preferences above, and NULL while disabled.
+    next_reminder_at: Mapped[datetime | None] = mapped_column(index=True)
+    next_weekly_email_at: Mapped[datetime | None] = mapped_column(index=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from littleshelf.auth.dependencies import UserReadContext, UserWriteContext
-from littleshelf.users import service
+from littleshelf.users import deletion, service
 from littleshelf.users.schemas import UserRead, UserUpdate
 
 router = APIRouter(prefix="/me", tags=["account"])
@@ -15,3 +15,8 @@ async def get_profile(context: UserReadContext) -> UserRead:
 @router.patch("")
 async def update_profile(context: UserWriteContext, body: UserUpdate) -> UserRead:
     return await service.update_profile(context, body=body)
+
+
+@router.delete("", status_code=204)
+async def delete_account(context: UserWriteContext) -> None:
+    await deletion.delete_account(context)

@@ -8,6 +8,8 @@ from littleshelf.auth.models import AuthSession
 from littleshelf.database.sessions import restrict_to_family
 from littleshelf.errors import UnprocessableError
 from littleshelf.families.models import Member
+from littleshelf.mail.schedule import compute_next_email_time
+from littleshelf.reminders.schedule import compute_next_reminder_time
 from littleshelf.users.models import User
 from littleshelf.users.schemas import UserRead, UserUpdate
 
@@ -25,13 +27,12 @@ async def get_profile(session: AsyncSession, *, auth_session_id: UUID) -> UserRe
 
 async def update_profile(context: UserContext, *, body: UserUpdate) -> UserRead:
     session = context.session
-    user = await session.get_one(User, context.user_id)
+    user = await session.get_one(User, context.user_id, with_for_update={"key_share": True})
     if body.weekly_email_enabled and user.email is None:
         raise UnprocessableError(
             "email_unavailable", "weeklyEmailEnabled requires a verified email address"
         )
-    for field_name, value in body.model_dump(exclude_unset=True, exclude={"push_token"}).items():
-        setattr(user, field_name, value)
+    apply_preferences(user, body)
     if "push_token" in body.model_fields_set:
         await assign_push_token(context, push_token=body.push_token)
     profile = await get_profile(session, auth_session_id=context.auth_session_id)
@@ -41,6 +42,19 @@ async def update_profile(context: UserContext, *, body: UserUpdate) -> UserRead:
         member = await session.get_one(Member, (context.family_id, user.id))
         member.display_name = user.display_name
     return profile
+
+
+def apply_preferences(user: User, body: UserUpdate) -> None:
+    """Copy `body` to `user`. Resending a value does not reschedule, which could skip a due time."""
+    changed_names = set()
+    for field_name, value in body.model_dump(exclude_unset=True, exclude={"push_token"}).items():
+        if getattr(user, field_name) != value:
+            setattr(user, field_name, value)
+            changed_names.add(field_name)
+    if changed_names & {"reminder_enabled", "reminder_time", "time_zone"}:
+        user.next_reminder_at = compute_next_reminder_time(user)
+    if changed_names & {"weekly_email_enabled", "time_zone"}:
+        user.next_weekly_email_at = compute_next_email_time(user)
 
 
 async def assign_push_token(context: UserContext, *, push_token: str | None) -> None:

@@ -78,9 +78,9 @@ async def test_withdrawn_key_is_rejected_once_the_cache_expires(
         await verify_new_token(verifier, identity_provider)
 
 
-async def test_unreachable_provider_is_reported_as_unavailable(monkeypatch):
+async def test_unreachable_provider_is_reported_as_unavailable(settings):
     with reserve_closed_port() as port:
-        monkeypatch.setitem(identity.KEY_SET_URLS, "apple", f"http://127.0.0.1:{port}/keys")
+        offline_settings = settings.model_copy(update={"apple_url": f"http://127.0.0.1:{port}"})
 
         with pytest.raises(ServiceUnavailableError):
-            await identity.fetch_provider_key_set("apple")
+            await identity.fetch_provider_key_set(offline_settings, "apple")

@@ -10,7 +10,17 @@ from tests.support.bodies import build_child_writes
 from tests.support.callers import parse_error
 
 # Tables without a policy, which the restricted role must not be able to read at all.
-PRIVATE_TABLES = {"alembic_version", "auth_sessions", "idempotency_keys", "used_nonces", "users"}
+PRIVATE_TABLES = {
+    "alembic_version",
+    "apple_refresh_tokens",
+    "auth_sessions",
+    "idempotency_keys",
+    "rate_limit_counters",
+    "subscriptions",
+    "used_nonces",
+    "users",
+    "weekly_email_deliveries",
+}
 # Tables without a policy that hold no data of any user or family.
 SHARED_TABLES = {"sync_epoch"}
 
