@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { clearDraft } from '../state';
+import { strings } from '../translations';
+import { AppText } from './AppText';
+import { ConfirmSheet } from './ConfirmSheet';
+import { IconButton } from './IconButton';
+import { ScreenHeader } from './ScreenHeader';
+
+/** The header of a form with `useFormDraft`. Close keeps the draft; discarding it asks first. */
+export function DraftHeader({ draftKey, draftStatus }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openConfirmation() {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  async function discardDraft() {
+    await dispatch(clearDraft(draftKey));
+    navigation.goBack();
+  }
+
+  return (
+    <ScreenHeader isModal>
+      {draftStatus !== 'none' && (
+        <>
+          <AppText
+            variant="caption"
+            color={draftStatus === 'failed' ? 'danger' : 'textMuted'}
+            maxFontSizeMultiplier={1.4}
+            style={styles.status}
+          >
+            {strings.drafts.statuses[draftStatus]}
+          </AppText>
+          <IconButton
+            icon="trash-outline"
+            label={strings.drafts.discard}
+            onPress={openConfirmation}
+          />
+        </>
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title={strings.drafts.discardTitle}
+          message={strings.drafts.discardMessage}
+          confirmLabel={strings.common.discard}
+          cancelLabel={strings.common.keepEditing}
+          onConfirm={discardDraft}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </ScreenHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1 },
+});

@@ -1,0 +1,89 @@
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useQueuedWrite } from '../hooks/useQueuedWrite';
+import {
+  retryPhotoUpload,
+  selectIsOffline,
+  selectPhotoUploadProgress,
+} from '../state';
+import { createStyles, spacing } from '../theme';
+import { strings } from '../translations';
+import { AppText } from './AppText';
+import { Badge } from './Badge';
+import { Button } from './Button';
+import { ProgressBar } from './ProgressBar';
+
+function PendingUpload({ observationId }) {
+  const styles = useStyles();
+  const isOffline = useSelector(selectIsOffline);
+  const progress = useSelector(state =>
+    selectPhotoUploadProgress(state, observationId),
+  );
+  const isUploading = progress !== null;
+  const waitingLabel = isOffline
+    ? strings.photos.waitingOffline
+    : strings.photos.waiting;
+  return (
+    <View style={styles.overlay}>
+      <Badge
+        icon="cloud-upload-outline"
+        label={isUploading ? strings.photos.uploading : waitingLabel}
+        style={styles.badge}
+      />
+      {isUploading && (
+        <ProgressBar label={strings.photos.uploading} progress={progress} />
+      )}
+    </View>
+  );
+}
+
+function FailedUpload({ observationId }) {
+  const styles = useStyles();
+  const write = useQueuedWrite();
+  return (
+    <View style={styles.failure}>
+      <AppText variant="bodySmall" color="danger" style={styles.failureMessage}>
+        {strings.photos.uploadFailed}
+      </AppText>
+      <Button
+        variant="dangerText"
+        icon="refresh"
+        label={strings.photos.retry}
+        aria-label={strings.photos.retryUpload}
+        onPress={() => write(retryPhotoUpload(observationId))}
+      />
+    </View>
+  );
+}
+
+/** The state of this phone's upload: over the photo while pending, and below it after a failure. */
+export function PhotoUploadStatus({
+  observation: { id, photoFileName, photoState },
+}) {
+  if (photoState === 'failed') {
+    return <FailedUpload observationId={id} />;
+  }
+  return photoFileName && photoState === 'pending' ? (
+    <PendingUpload observationId={id} />
+  ) : null;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    padding: 10,
+    pointerEvents: 'none',
+  },
+  badge: { maxWidth: '100%', alignSelf: 'flex-end' },
+  failure: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    backgroundColor: colors.dangerTint,
+  },
+  failureMessage: { flex: 1 },
+}));

@@ -1,0 +1,7 @@
+export const drafts = {
+  statuses: { stored: 'Draft kept', failed: 'No space to keep this draft' },
+  discard: 'Discard draft',
+  discardTitle: 'Discard this draft?',
+  discardMessage:
+    'Everything here that you haven’t saved will be erased from this phone.',
+};
