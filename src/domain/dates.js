@@ -1,11 +1,9 @@
 import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
-
-dayjs.extend(utc);
 
 // Date-only values are 'YYYY-MM-DD' strings, which compare correctly as text.
 const DATE_FORMAT = 'YYYY-MM-DD';
 const DAYS_PER_WEEK = 7;
+const MILLISECONDS_PER_MINUTE = 60 * 1000;
 
 /** Returns the calendar date of an instant in the phone's time zone. */
 export const formatLocalDate = instant => dayjs(instant).format(DATE_FORMAT);
@@ -33,16 +31,27 @@ export const getUtcOffsetMinutes = instant => 0 - instant.getTimezoneOffset();
 export const getRecordTimestamp = record =>
   Date.parse(record.observedAt ?? record.occurredAt ?? record.createdAt);
 
+// The UTC fields of the result show the author's clock. The functions below avoid
+// dayjs, whose parsing would dominate the time to load a long history.
 const getAuthorDateTime = record =>
-  dayjs
-    .utc(getRecordTimestamp(record))
-    .add(record.utcOffsetMinutes ?? 0, 'minute');
+  new Date(
+    getRecordTimestamp(record) +
+      (record.utcOffsetMinutes ?? 0) * MILLISECONDS_PER_MINUTE,
+  );
+
+const formatUtcDate = dateTime =>
+  dateTime.toISOString().slice(0, DATE_FORMAT.length);
 
 /** Returns the date on the author's clock, which is the same for every reader. */
-export const getAuthorDate = record =>
-  getAuthorDateTime(record).format(DATE_FORMAT);
+export const getAuthorDate = record => formatUtcDate(getAuthorDateTime(record));
 
+/** Returns 'HH:mm' on the author's clock. */
 export const getAuthorTime = record =>
-  getAuthorDateTime(record).format('HH:mm');
+  getAuthorDateTime(record).toISOString().slice(11, 16);
 
-export const getAuthorWeekStart = record => getWeekStart(getAuthorDate(record));
+export function getAuthorWeekStart(record) {
+  const dateTime = getAuthorDateTime(record);
+  const weekday = dateTime.getUTCDay() || DAYS_PER_WEEK;
+  dateTime.setUTCDate(dateTime.getUTCDate() + 1 - weekday);
+  return formatUtcDate(dateTime);
+}

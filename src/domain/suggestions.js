@@ -41,7 +41,8 @@ const SCORING_RULES = [
   },
 ];
 
-function getRecentAreas(activities, observations, now) {
+/** Returns the areas of the activities that `observations` of the last 14 days link. */
+export function getRecentAreas(activities, observations, now) {
   const earliestTimestamp =
     now - RECENT_OBSERVATION_DAYS * MILLISECONDS_PER_DAY;
   const activityIds = new Set(
@@ -87,15 +88,14 @@ function scoreActivity(activity, context) {
 
 /**
  * Returns up to three `{ activity, score, reason }`. `activities` must be in
- * catalog order, which breaks ties; the other lists hold only `child`'s records.
+ * catalog order, which breaks ties; the other values cover only `child`.
  */
 export function getSuggestions({
   activities,
   child,
   readinessMarks,
   shelfItems,
-  observations,
-  now,
+  recentAreas,
 }) {
   const context = {
     readiness: new Map(
@@ -104,7 +104,7 @@ export function getSuggestions({
     shelfStatus: new Map(
       shelfItems.map(item => [item.activityId, item.status]),
     ),
-    recentAreas: getRecentAreas(activities, observations, now),
+    recentAreas,
   };
   return activities
     .filter(activity => isCandidate(activity, child, context))

@@ -1,10 +1,14 @@
 // PostgreSQL stores neither NUL nor the unpaired surrogate of a split emoji.
-const UNSTORABLE_CHARACTERS = /[\0\ud800-\udfff]/gu;
+const UNSTORABLE_CODE_POINT = /^[\0\ud800-\udfff]$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
 
 /** Returns `text` as the server stores it. */
-export const cleanText = text => text.replace(UNSTORABLE_CHARACTERS, '').trim();
+export const cleanText = text =>
+  Array.from(text)
+    .filter(codePoint => !UNSTORABLE_CODE_POINT.test(codePoint))
+    .join('')
+    .trim();
 
 /** Counts Unicode code points after trimming, as the server does. */
 export const countCharacters = text => Array.from(cleanText(text)).length;

@@ -4,7 +4,7 @@ import { createChunkIndex } from './chunkIndex';
 const MANIFEST_KEY = 'manifest';
 const EMPTY_MANIFEST = { cursor: null, isComplete: false, chunkCounts: {} };
 const RECENT_CHUNK_COUNT = 2;
-const CHUNKS_PER_BATCH = 20;
+const CHUNKS_PER_BATCH = 10;
 
 const getChunkKey = ({ entityType, chunkNumber }) =>
   `${entityType}:${chunkNumber}`;

@@ -5,17 +5,20 @@ const UNREVOKED_TOKEN_KEY = 'littleshelf.unrevokedToken';
 
 /** Keeps the session token in the keychain and the rest of the session in a row. */
 export const createSessionStorage = (jsonStorage, secureStorage) => ({
-  /** Requires both parts, because the iOS keychain outlives an uninstall. */
   async readSession() {
     const [session, token] = await Promise.all([
       jsonStorage.readRow(SESSION_KEY),
       secureStorage.getItem(TOKEN_KEY),
     ]);
+    if (token && !session) {
+      // The iOS keychain outlives an uninstall.
+      await secureStorage.removeItem(TOKEN_KEY);
+    }
     return session && token ? { ...session, token } : null;
   },
 
   async writeSession({ token, ...session }) {
-    // The row goes first: a stale row must never be paired with another user's token.
+    // The token is written last and removed first, so it never meets another user's row.
     await jsonStorage.writeRow(SESSION_KEY, session);
     await secureStorage.setItem(TOKEN_KEY, token);
   },

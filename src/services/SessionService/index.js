@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { shallowEqual } from 'react-redux';
 
 import { TOKEN_RENEWAL_AGE_MS } from '../../config/constants';
 import { selectFamily } from '../../state';
@@ -43,6 +44,9 @@ export function createSessionService(services) {
   }
 
   async function applyUser(user) {
+    if (shallowEqual(user, session.user)) {
+      return;
+    }
     const previousFamilyId = session.user.familyId;
     await saveSession({ ...session, user });
     if (user.familyId === previousFamilyId) {

@@ -4,6 +4,7 @@ import {
   RECENT_OBSERVATION_DAYS,
   addDays,
   getHazardWarnings,
+  getRecentAreas,
   getSuggestions,
   getWeekStart,
 } from '../../domain';
@@ -15,6 +16,7 @@ import {
 import { NO_RECORDS } from '../weekPartitions';
 import { selectChildById, selectChildren } from './childSelectors';
 import { selectActivities, selectActivityById } from './contentSelectors';
+import { getFirstArgument } from './createListSelector';
 import { selectNow, selectToday } from './deviceSelectors';
 
 // One more day at each end covers authors in other time zones.
@@ -30,10 +32,23 @@ const selectRecentWeekStarts = createSelector([selectToday], today => {
   return Array.from(weekStarts);
 });
 
-const selectRecentObservations = createSelector(
-  [selectObservationWeeks, selectRecentWeekStarts],
-  (weeks, weekStarts) =>
-    weekStarts.flatMap(weekStart => weeks[weekStart] ?? NO_RECORDS),
+const selectRecentAreas = createSelector(
+  [
+    selectActivities,
+    selectObservationWeeks,
+    selectRecentWeekStarts,
+    selectNow,
+    getFirstArgument,
+  ],
+  (activities, weeks, weekStarts, now, childId) => {
+    const observations = weekStarts
+      .flatMap(weekStart => weeks[weekStart] ?? NO_RECORDS)
+      .filter(
+        observation =>
+          observation.childId === childId && observation.activityId,
+      );
+    return getRecentAreas(activities, observations, now);
+  },
 );
 
 /** Takes `(state, childId)`. */
@@ -43,10 +58,9 @@ export const selectSuggestions = createSelector(
     selectChildById,
     selectAllReadinessMarks,
     selectAllShelfItems,
-    selectRecentObservations,
-    selectNow,
+    selectRecentAreas,
   ],
-  (activities, child, readinessMarks, shelfItems, observations, now) => {
+  (activities, child, readinessMarks, shelfItems, recentAreas) => {
     if (!child) {
       return NO_RECORDS;
     }
@@ -56,8 +70,7 @@ export const selectSuggestions = createSelector(
       child,
       readinessMarks: readinessMarks.filter(belongsToChild),
       shelfItems: shelfItems.filter(belongsToChild),
-      observations: observations.filter(belongsToChild),
-      now,
+      recentAreas,
     });
   },
 );

@@ -1,6 +1,9 @@
+import { RouteError } from './RouteError';
+
 /** One family's records, with a change log for GET /sync. */
 export function createDatabase(onChange) {
   const entries = new Map();
+  let epoch = 0;
   let revision = 0;
 
   function writeEntry(entityType, entityId, record) {
@@ -32,16 +35,29 @@ export function createDatabase(onChange) {
     /** Removes a record without a trace in the change log, as restoring a backup does. */
     eraseRecord: (entityType, id) => entries.delete(`${entityType}:${id}`),
 
+    rotateEpoch() {
+      epoch += 1;
+    },
+
     getPage(cursor, pageSize) {
+      const [cursorEpoch, cursorRevision] = cursor
+        ? JSON.parse(cursor)
+        : [epoch, 0];
+      if (cursorEpoch !== epoch) {
+        throw new RouteError(409, 'cursor_expired');
+      }
       const unseenEntries = Array.from(entries.values())
-        .filter(entry => entry.revision > Number(cursor ?? 0))
+        .filter(entry => entry.revision > cursorRevision)
         .sort((first, second) => first.revision - second.revision);
       const changes = unseenEntries.slice(0, pageSize);
       const remainingCount = unseenEntries.length - changes.length;
       const hasMore = remainingCount > 0;
       return {
         changes,
-        cursor: String(hasMore ? changes.at(-1).revision : revision),
+        cursor: JSON.stringify([
+          epoch,
+          hasMore ? changes.at(-1).revision : revision,
+        ]),
         hasMore,
         remainingCount,
       };

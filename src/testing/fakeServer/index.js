@@ -1,7 +1,8 @@
 import { AxiosError } from 'axios';
 
 import { createDatabase } from './database';
-import { RouteError, createRoutes } from './routes';
+import { RouteError } from './RouteError';
+import { createRoutes } from './routes';
 
 const PATHS_WITHOUT_MEMBERSHIP =
   /^\/(auth\/.*|me|families|families\/join|catalog|guides)$/;
@@ -19,6 +20,7 @@ const parseRequest = config => ({
   path: config.url,
   query: config.params ?? {},
   headers: config.headers.toJSON(),
+  onUploadProgress: config.onUploadProgress,
   body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
 });
 

@@ -10,14 +10,7 @@ import {
   buildScheduleEntry,
   buildShelfItem,
 } from '../records';
-
-export class RouteError extends Error {
-  constructor(status, code) {
-    super(code);
-    this.status = status;
-    this.code = code;
-  }
-}
+import { RouteError } from './RouteError';
 
 function updateRecord(database, entityType, id, fields) {
   const record = database.findRecord(entityType, { id });
