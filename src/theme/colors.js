@@ -24,6 +24,7 @@ export const lightColors = {
   surfaceRaised: '#FFFFFF',
   inputBorder: '#8E8B85',
   scrim: '#17191D80',
+  photoBackground: '#000000',
   brandGradient: ['#6462AC', '#0A6FAD'],
   onBrand: '#FFFFFF',
   areas: {
@@ -63,6 +64,7 @@ export const darkColors = {
   surfaceRaised: '#474C56',
   inputBorder: '#747983',
   scrim: '#000000A6',
+  photoBackground: '#000000',
   brandGradient: ['#6462AC', '#0A6FAD'],
   onBrand: '#FFFFFF',
   areas: {

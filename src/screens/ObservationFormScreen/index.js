@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { NoChildState, Screen, ScreenHeader } from '../../components';
 import { findObservationDraft } from '../../domain';
+import { useHasEverBeenTrue } from '../../hooks/useHasEverBeenTrue';
 import {
   selectChildren,
   selectDrafts,
@@ -11,7 +12,7 @@ import { ObservationForm } from './components/ObservationForm';
 import { OrphanedDraft } from './components/OrphanedDraft';
 
 export function ObservationFormScreen({ route }) {
-  const { observationId, activityId } = route.params ?? {};
+  const { observationId, activityId, date } = route.params ?? {};
   const store = useStore();
   const [draft] = useState(() =>
     findObservationDraft(selectDrafts(store.getState()), {
@@ -24,11 +25,7 @@ export function ObservationFormScreen({ route }) {
   const observation = useSelector(state =>
     selectObservationById(state, observationId ?? draft?.id),
   );
-
-  const [wasObservationFound, setWasObservationFound] = useState(false);
-  if (observation && !wasObservationFound) {
-    setWasObservationFound(true);
-  }
+  const wasObservationFound = useHasEverBeenTrue(observation !== null);
 
   if (observationId && !wasObservationFound) {
     return <OrphanedDraft observationId={observationId} draft={draft} />;
@@ -45,6 +42,7 @@ export function ObservationFormScreen({ route }) {
       observation={observation}
       draft={draft}
       initialActivityId={activityId}
+      initialDate={date}
     />
   );
 }

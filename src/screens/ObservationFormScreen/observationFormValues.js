@@ -5,11 +5,11 @@ import { cleanText, getAuthorDate, getAuthorTime } from '../../domain';
 export const formatDateTimeValue = instant =>
   dayjs(instant).format('YYYY-MM-DD HH:mm');
 
-export const getNewValues = ({ childId, activityId = null }) => ({
+export const getNewValues = ({ childId, activityId = null, date }) => ({
   childId,
   note: '',
   activityId,
-  dateTime: null,
+  dateTime: date ? `${date} 12:00` : null,
   photoFileName: null,
   isPhotoRemoved: false,
 });

@@ -1,5 +1,6 @@
 export const drafts = {
   statuses: { stored: 'Draft kept', failed: 'No space to keep this draft' },
+  continue: 'Continue your draft',
   discard: 'Discard draft',
   discardTitle: 'Discard this draft?',
   discardMessage:

@@ -15,7 +15,6 @@ export const journal = {
   writeNote: 'Write a note',
   lookBack: 'Look back on this week',
   weekSummary: formatWeekSummary,
-  continueDraft: 'Continue your draft',
   draftWithoutText: 'No words yet',
   emptyTitle: 'Begin with one small moment',
   emptyMessage: name =>

@@ -29,7 +29,7 @@ export function DraftCard() {
     >
       <Icon name="create-outline" color="accent" />
       <View style={styles.text}>
-        <AppText variant="control">{strings.journal.continueDraft}</AppText>
+        <AppText variant="control">{strings.drafts.continue}</AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={1}>
           {cleanText(draft.note) || strings.journal.draftWithoutText}
         </AppText>

@@ -15,6 +15,7 @@ import {
 import { getObservationDraftKey, LIMITS } from '../../../domain';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormDraft } from '../../../hooks/useFormDraft';
+import { closeScreen } from '../../../navigation/closeScreen';
 import {
   generateRecordId,
   selectActivityById,
@@ -40,7 +41,12 @@ import { PhotoField } from './PhotoField';
  * Edits `observation`, or creates one when it is null at mount, continuing `draft` if given.
  * The form stays open if another member deletes the observation, so that the edit reaches "Not saved".
  */
-export function ObservationForm({ observation, draft, initialActivityId }) {
+export function ObservationForm({
+  observation,
+  draft,
+  initialActivityId,
+  initialDate,
+}) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const now = useSelector(selectNow);
@@ -62,6 +68,7 @@ export function ObservationForm({ observation, draft, initialActivityId }) {
         getNewValues({
           childId: selectedChildId,
           activityId: initialActivityId,
+          date: initialDate,
         })),
   });
 
@@ -85,10 +92,7 @@ export function ObservationForm({ observation, draft, initialActivityId }) {
   const saving = useAsyncAction(async values => {
     await dispatch(saveObservationForm(id, savedValues, values));
     showToast(strings.observationForm.saved(child.name));
-    // A second tap can arrive during the closing transition.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   });
 
   const footer = (

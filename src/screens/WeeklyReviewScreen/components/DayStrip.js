@@ -1,0 +1,80 @@
+import dayjs from 'dayjs';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText, Card, Touchable } from '../../../components';
+import { getWeekday } from '../../../domain';
+import { selectToday } from '../../../state';
+import { createStyles, radii, spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { useAreaColor } from '../hooks/useAreaColor';
+
+const MAX_DOT_COUNT = 4;
+const DOT_SIZE = 7;
+
+function NoteDot({ area }) {
+  const styles = useStyles();
+  return <View style={[styles.dot, { backgroundColor: useAreaColor(area) }]} />;
+}
+
+function Day({ date, areas, isToday, onPress }) {
+  const styles = useStyles();
+  const weekday = strings.common.weekdays[getWeekday(date)];
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      accessible
+      aria-label={strings.weeklyReview.noteCount(weekday, areas.length)}
+      onPress={onPress}
+      style={[styles.day, isToday && styles.today]}
+    >
+      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+        {weekday[0]}
+      </AppText>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        {dayjs(date).date()}
+      </AppText>
+      <View style={styles.dots}>
+        {areas.slice(0, MAX_DOT_COUNT).map((area, index) => (
+          <NoteDot key={index} area={area} />
+        ))}
+      </View>
+    </Container>
+  );
+}
+
+/** The week at a glance. A day with notes is a button that calls `onSelectDate`. */
+export function DayStrip({ days, onSelectDate }) {
+  const styles = useStyles();
+  const today = useSelector(selectToday);
+  return (
+    <Card style={styles.strip}>
+      {days.map(({ date, areas }) => (
+        <Day
+          key={date}
+          date={date}
+          areas={areas}
+          isToday={date === today}
+          onPress={areas.length > 0 ? () => onSelectDate(date) : undefined}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  strip: { flexDirection: 'row', gap: 0, padding: 6 },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.input,
+  },
+  today: { backgroundColor: colors.primaryTint },
+  dots: {
+    height: DOT_SIZE,
+    flexDirection: 'row',
+    gap: 2,
+    marginTop: spacing.xs,
+  },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: DOT_SIZE / 2 },
+}));
