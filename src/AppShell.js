@@ -2,7 +2,7 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
-import { ToastHost, WidgetPublisher } from './components';
+import { AccountEffects, ToastHost, WidgetPublisher } from './components';
 import { RootNavigator } from './navigation/RootNavigator';
 import { ServicesContext } from './services/ServicesContext';
 import { createStyles, useTheme } from './theme';
@@ -19,6 +19,7 @@ export function AppShell({ store, services, navigationRef }) {
             <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <RootNavigator ref={navigationRef} />
             <ToastHost />
+            <AccountEffects />
             <WidgetPublisher />
           </SafeAreaProvider>
         </Provider>

@@ -10,6 +10,8 @@ export const controls = {
   login: 'owner',
   signInResult: 'succeeds',
   photoAccess: 'granted',
+  notificationAccess: 'granted',
+  storeResult: 'purchased',
   events: [],
   ...window.previewControls,
 };

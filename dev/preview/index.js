@@ -1,9 +1,12 @@
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../../app.json';
 import { App } from '../../src/App';
+import { createFakeBillingService } from '../fakes/billing';
 import { createFakeIdentityService } from '../fakes/identity';
+import { createFakePushService } from '../fakes/push';
 import { chooseLogin, controls, logEvent } from './controls';
 import { createDateTimePickerService } from './services/dateTimePicker';
+import { createNotificationService } from './services/notifications';
 import { createPhotoFileService } from './services/photoFiles';
 import { createPhotoPickerService } from './services/photoPicker';
 import { createSecureStorageService } from './services/secureStorage';
@@ -12,8 +15,10 @@ import { createSoundService } from './services/sound';
 import { createWidgetService } from './services/widget';
 
 const { apiUrl } = controls;
+const secureStorage = createSecureStorageService();
 
 const services = {
+  billing: createFakeBillingService({ apiUrl, controls, secureStorage }),
   config: {
     apiUrl,
     termsUrl: 'https://example.com/terms',
@@ -21,13 +26,25 @@ const services = {
   },
   dateTimePicker: createDateTimePickerService(),
   identity: createFakeIdentityService({ apiUrl, chooseLogin }),
+  notifications: createNotificationService({ controls, logEvent }),
   photoFiles: createPhotoFileService(),
   photoPicker: createPhotoPickerService({ controls }),
-  secureStorage: createSecureStorageService(),
+  push: createFakePushService({ apiUrl }),
+  secureStorage,
   sharing: createSharingService({ logEvent }),
   sound: createSoundService(),
   widget: createWidgetService({ logEvent }),
 };
+
+// The panel's buttons call these by name.
+Object.assign(controls, {
+  grantSubscription: services.billing.grantSubscription,
+  lapseSubscription: services.billing.lapseSubscription,
+  sendTestMessage: services.push.sendTestMessage,
+  deliverReminder: services.notifications.deliverReminder,
+  pressNotification: services.notifications.pressNotification,
+  launchFromNotification: services.notifications.launchFromNotification,
+});
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

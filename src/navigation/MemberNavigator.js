@@ -2,18 +2,30 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ActivityDetailScreen } from '../screens/ActivityDetailScreen';
 import { ActivityStepsScreen } from '../screens/ActivityStepsScreen';
 import { ChildFormScreen } from '../screens/ChildFormScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
+import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { ExerciseScreen } from '../screens/ExerciseScreen';
 import { GuideReaderScreen } from '../screens/GuideReaderScreen';
 import { NotSavedScreen } from '../screens/NotSavedScreen';
 import { ObservationFormScreen } from '../screens/ObservationFormScreen';
+import { ObservationScreen } from '../screens/ObservationScreen';
+import { PaywallScreen } from '../screens/PaywallScreen';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
+import { ReflectionFormScreen } from '../screens/ReflectionFormScreen';
+import { NotificationRouter } from './NotificationRouter';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
 
+const renderLayout = layoutProps => <NotificationRouter {...layoutProps} />;
+
 /** The screens of a family member: the tabs, and everything that covers the tab bar. */
 export function MemberNavigator() {
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator
+      layout={renderLayout}
+      screenOptions={{ headerShown: false }}
+    >
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen
         name="ActivityDetail"
@@ -27,6 +39,17 @@ export function MemberNavigator() {
       />
       <Stack.Screen name="GuideReader" component={GuideReaderScreen} />
       <Stack.Screen name="NotSaved" component={NotSavedScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+      <Stack.Screen
+        name="Observation"
+        component={ObservationScreen}
+        getId={({ params }) => params.observationId}
+      />
+      <Stack.Screen
+        name="PhotoViewer"
+        component={PhotoViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
       {/* Not native modals, which would cover the toast host on iOS. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="ActivitySteps" component={ActivityStepsScreen} />
@@ -35,6 +58,9 @@ export function MemberNavigator() {
           name="ObservationForm"
           component={ObservationFormScreen}
         />
+        <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="ReflectionForm" component={ReflectionFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CreateFamilyScreen } from '../screens/CreateFamilyScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { FamilySetupScreen } from '../screens/FamilySetupScreen';
 import { JoinFamilyScreen } from '../screens/JoinFamilyScreen';
 
@@ -12,6 +13,7 @@ export function SetupNavigator() {
       <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />
       <Stack.Screen name="CreateFamily" component={CreateFamilyScreen} />
       <Stack.Screen name="JoinFamily" component={JoinFamilyScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </Stack.Navigator>
   );
 }

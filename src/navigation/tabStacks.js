@@ -1,9 +1,12 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FamilyScreen } from '../screens/FamilyScreen';
 import { GuidesScreen } from '../screens/GuidesScreen';
+import { InboxScreen } from '../screens/InboxScreen';
 import { JournalScreen } from '../screens/JournalScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
 import { ShelfScreen } from '../screens/ShelfScreen';
 import { TodayScreen } from '../screens/TodayScreen';
+import { WeeklyReviewScreen } from '../screens/WeeklyReviewScreen';
 
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
@@ -14,6 +17,7 @@ export function TodayStack() {
       <Stack.Screen name="Today" component={TodayScreen} />
       <Stack.Screen name="Shelf" component={ShelfScreen} />
       <Stack.Screen name="Guides" component={GuidesScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
     </Stack.Navigator>
   );
 }
@@ -22,6 +26,7 @@ export function JournalStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Journal" component={JournalScreen} />
+      <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
     </Stack.Navigator>
   );
 }
@@ -30,6 +35,7 @@ export function FamilyStack() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Family" component={FamilyScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
     </Stack.Navigator>
   );
 }

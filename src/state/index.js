@@ -4,6 +4,7 @@ export * from './selectors/contentSelectors';
 export * from './selectors/deviceSelectors';
 export * from './selectors/familySelectors';
 export * from './selectors/inboxSelectors';
+export * from './selectors/notificationSelectors';
 export * from './selectors/observationSelectors';
 export * from './selectors/queueSelectors';
 export * from './selectors/recordSelectors';
@@ -18,10 +19,12 @@ export {
   setUnitSystem,
 } from './slices/preferencesSlice';
 export * from './thunks/accountThunks';
+export * from './thunks/billingThunks';
 export * from './thunks/draftThunks';
 export * from './thunks/exportThunks';
 export * from './thunks/familyThunks';
 export * from './thunks/inboxThunks';
+export * from './thunks/notificationThunks';
 export * from './thunks/observationThunks';
 export * from './thunks/photoThunks';
 export * from './thunks/preferenceThunks';

@@ -48,6 +48,7 @@ export const createServiceDoubles = () => ({
     scheduleDailyReminder: createAsyncMock(),
     cancelDailyReminder: createAsyncMock(),
     displayMessage: createAsyncMock(),
+    openSettings: createAsyncMock(),
     onOpen: createSubscriptionMock(),
   },
   push: {

@@ -43,6 +43,11 @@ button {
   color: inherit;
   font: inherit;
 }
+.buttons {
+  display: grid;
+  grid-template-columns: 1fr 1fr;
+  gap: 8px;
+}
 ul {
   display: grid;
   gap: 8px;

@@ -43,6 +43,32 @@
             <option value="unavailable">Unavailable</option>
           </select>
         </label>
+        <label>
+          Store
+          <select name="storeResult">
+            <option value="purchased">Accepts the purchase</option>
+            <option value="cancelled">Purchase is cancelled</option>
+            <option value="refused">Refuses the payment</option>
+            <option value="unavailable">Unavailable</option>
+          </select>
+        </label>
+        <div class="buttons">
+          <button name="grantSubscription">Grant Plus</button>
+          <button name="lapseSubscription">Lapse Plus</button>
+        </div>
+        <label>
+          Notifications
+          <select name="notificationAccess">
+            <option value="granted">Allowed when the app asks</option>
+            <option value="denied">Permission denied</option>
+          </select>
+        </label>
+        <div class="buttons">
+          <button name="sendTestMessage">Send test push</button>
+          <button name="deliverReminder">Send reminder</button>
+          <button name="pressNotification">Tap the latest</button>
+          <button name="launchFromNotification">Tap, app closed</button>
+        </div>
       </form>
       <p>
         A private window is a second phone. To go offline, use the Network tab

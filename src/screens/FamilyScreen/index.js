@@ -4,6 +4,7 @@ import {
   Button,
   IconButton,
   NoChildState,
+  NotificationPrompt,
   Screen,
   ScreenHeader,
   SyncNotices,
@@ -25,6 +26,7 @@ function FamilyDetails({ family }) {
       <FamilyBanner family={family} />
       <ChildList />
       <MemberList family={family} />
+      <NotificationPrompt />
       <InviteSection family={family} />
       <Button
         variant="dangerText"

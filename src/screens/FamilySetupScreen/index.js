@@ -37,6 +37,11 @@ export function FamilySetupScreen({ navigation }) {
           label={strings.onboarding.signOut}
           onPress={() => dispatch(signOut())}
         />
+        <Button
+          variant="dangerText"
+          label={strings.onboarding.deleteAccount}
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
       </View>
     </Screen>
   );

@@ -6,6 +6,7 @@ export const deviceSlice = createSlice({
     now: 0,
     isConnected: true,
     isForeground: true,
+    hasNotificationPermission: null,
     defaultUnitSystem: 'metric',
   },
   reducers: {

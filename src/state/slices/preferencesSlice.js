@@ -7,6 +7,7 @@ const initialState = {
   unitSystem: null,
   exerciseOpenedDates: {},
   dismissedEnvironmentOffers: {},
+  hasRequestedNotifications: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -25,6 +26,9 @@ export const preferencesSlice = createSlice({
     dismissEnvironmentOffer(state, { payload: childId }) {
       state.dismissedEnvironmentOffers[childId] = true;
     },
+    recordNotificationRequest(state) {
+      state.hasRequestedNotifications = true;
+    },
   },
   extraReducers: builder => builder.addCase(closeSession, () => initialState),
 });
@@ -34,4 +38,5 @@ export const {
   setUnitSystem,
   setExerciseOpenedDate,
   dismissEnvironmentOffer,
+  recordNotificationRequest,
 } = preferencesSlice.actions;

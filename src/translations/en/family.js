@@ -8,6 +8,7 @@ export const family = {
       : `${formatCount(childCount, 'child', 'children')} · ${formatCount(memberCount, 'member')}`,
 
   children: 'Children',
+  profile: 'Profile',
   openProfile: name => `${name}’s profile`,
   growth: 'Growth',
   openGrowth: name => `${name}’s growth`,
@@ -41,7 +42,7 @@ export const family = {
   shareCode: 'Share code',
   copyCode: 'Copy code',
   invitation: (familyName, code, validUntil) =>
-    `Join ${familyName} on Little Shelf. Sign in, choose “Join with code” and enter ${code}. ${validUntil}.`,
+    `Join “${familyName}” on Little Shelf. Sign in, choose “Join with code” and enter ${code}. ${validUntil}.`,
   newCode: 'New code',
   regenerate: 'Make a new code',
   regenerateTitle: 'Make a new code?',
@@ -55,11 +56,11 @@ export const family = {
     `Your family has ${memberCount} members, the most it can hold. Someone can join once a member leaves.`,
 
   leave: 'Leave family',
-  leaveTitle: familyName => `Leave ${familyName}?`,
+  leaveTitle: familyName => `Leave “${familyName}”?`,
   leaveMessage:
     'Its records will be cleared from this phone. Your notes stay with the family, shown as “Former member”.',
   confirmLeave: 'Leave',
-  deleteTitle: familyName => `Leave and delete ${familyName}?`,
+  deleteTitle: familyName => `Leave and delete “${familyName}”?`,
   deleteMessage:
     'You’re its only member, so every profile, note, photo and record is deleted when you leave. It can’t be undone.',
   confirmDelete: 'Delete family and leave',
@@ -68,5 +69,5 @@ export const family = {
     'Some of what you wrote on this phone hasn’t reached your family yet, and will be lost.',
   billingTitle: 'Cancel Plus separately',
   billingMessage:
-    'If you pay for Plus, billing continues until you cancel it in your App Store or Google Play subscriptions.',
+    'If you pay for Plus, billing continues until you cancel it in your app store’s subscription settings.',
 };

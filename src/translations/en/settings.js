@@ -17,12 +17,11 @@ export const settings = {
   reminderDescription: 'A quiet nudge to write a note',
   reminderTime: 'Reminder time',
   weeklyEmail: 'Weekly email',
-  weeklyEmailDescription: email =>
-    `The week’s notes, on Sunday evening, to ${email}`,
+  weeklyEmailDescription: 'The week’s notes, on Sunday evening',
 
   records: 'Your records',
-  units: 'Units',
-  unitSystems: { metric: 'cm, kg', imperial: 'ft, lb' },
+  units: 'Units for height and weight',
+  unitSystems: { metric: 'cm and kg', imperial: 'ft and lb' },
   export: 'Export records',
   exportDescription: 'Notes, photos and a journal to print',
 
@@ -49,7 +48,6 @@ export const settings = {
     },
   },
 
-  deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account',
   deleteDescription: 'Here is what happens if you go.',
   accountEffect: {
@@ -57,18 +55,20 @@ export const settings = {
     description:
       'Your name, email address and settings are deleted, and every phone is signed out.',
   },
-  sharedFamilyEffect: familyName => ({
+  sharedFamilyEffect: {
     title: 'Your notes stay with the family',
-    description: `${familyName} keeps your notes and photos, shown as “Former member”.`,
-  }),
+    description:
+      'The others keep your notes and photos, shown as “Former member”.',
+  },
   soleFamilyEffect: familyName => ({
     title: 'Your family’s records are erased',
-    description: `You’re the only member of ${familyName}, so every profile, note, photo and record goes too.`,
+    description: `You’re the only member of “${familyName}”, so every profile, note, photo and record goes too.`,
   }),
+  deleteMyAccount: 'Delete my account',
   deleteConfirmTitle: 'Delete your account for good?',
   deleteConfirmMessage: 'This can’t be undone.',
   deleteConfirmFamilyMessage: familyName =>
-    `${familyName} and all its records are deleted with it. This can’t be undone.`,
+    `“${familyName}” and all its records are deleted with it. This can’t be undone.`,
   deleteConfirmTransferMessage: name =>
     `${name} becomes the family’s owner. This can’t be undone.`,
   confirmDelete: 'Delete for good',

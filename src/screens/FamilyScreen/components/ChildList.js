@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
+  AppText,
   Avatar,
   Chip,
   ListGroup,
@@ -17,7 +18,6 @@ import { strings } from '../../../translations';
 function ChildRow({ child }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
-  const summary = strings.children.summary(child);
 
   function openGrowth() {
     dispatch(setSelectedChildId(child.id));
@@ -26,26 +26,33 @@ function ChildRow({ child }) {
 
   return (
     <View style={styles.row}>
-      <View style={styles.profileLink}>
-        <ListRow
-          aria-label={`${strings.family.openProfile(child.name)}, ${summary}`}
-          leading={<Avatar name={child.name} size={44} />}
-          title={child.name}
-          description={summary}
-          trailing={null}
-          onPress={() =>
-            navigation.navigate('ChildForm', { childId: child.id })
-          }
-        />
+      <Avatar name={child.name} size={44} />
+      <View style={styles.details}>
+        <AppText variant="subheading">{child.name}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {strings.children.summary(child)}
+        </AppText>
+        <View style={styles.links}>
+          <Chip
+            role="button"
+            area="math"
+            icon="create-outline"
+            label={strings.family.profile}
+            aria-label={strings.family.openProfile(child.name)}
+            onPress={() =>
+              navigation.navigate('ChildForm', { childId: child.id })
+            }
+          />
+          <Chip
+            role="button"
+            area="nature"
+            icon="trending-up"
+            label={strings.family.growth}
+            aria-label={strings.family.openGrowth(child.name)}
+            onPress={openGrowth}
+          />
+        </View>
       </View>
-      <Chip
-        role="button"
-        area="nature"
-        icon="trending-up"
-        label={strings.family.growth}
-        aria-label={strings.family.openGrowth(child.name)}
-        onPress={openGrowth}
-      />
     </View>
   );
 }
@@ -80,10 +87,15 @@ export function ChildList() {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    paddingRight: spacing.md,
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingBottom: spacing.md,
   },
-  profileLink: { flexGrow: 1, flexBasis: 160 },
+  details: { flex: 1 },
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

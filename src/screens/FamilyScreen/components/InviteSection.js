@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   AppText,
@@ -21,6 +22,7 @@ import {
   selectNow,
   selectOwner,
 } from '../../../state';
+import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatTime } from '../../../utils/format';
 import { InviteCode } from './InviteCode';
@@ -40,7 +42,12 @@ function ValidInvite({ family }) {
     <Card>
       <AppText color="textMuted">{strings.family.inviteDescription}</AppText>
       <InviteCode code={family.inviteCode} />
-      <AppText variant="caption" color="textMuted" align="center">
+      <AppText
+        variant="caption"
+        color="textMuted"
+        align="center"
+        style={styles.expiry}
+      >
         {validUntil}
       </AppText>
       <Button
@@ -130,3 +137,7 @@ export function InviteSection({ family }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  expiry: { marginBottom: spacing.sm },
+});

@@ -5,14 +5,10 @@ import {
   ConfirmSheet,
   Notice,
   SuccessorPicker,
+  UnsentChangesNotice,
 } from '../../../components';
 import { useOwnerSuccession } from '../../../hooks/useOwnerSuccession';
-import {
-  leaveFamily,
-  selectHasUnsentChanges,
-  selectIsPlusActive,
-  selectMembers,
-} from '../../../state';
+import { leaveFamily, selectIsPlusActive, selectMembers } from '../../../state';
 import { strings } from '../../../translations';
 
 export function LeaveFamilySheet({ family, onClose }) {
@@ -21,7 +17,6 @@ export function LeaveFamilySheet({ family, onClose }) {
   const succession = useOwnerSuccession();
   const isOnlyMember = useSelector(selectMembers).length === 1;
   const isPlusActive = useSelector(selectIsPlusActive);
-  const hasUnsentChanges = useSelector(selectHasUnsentChanges);
 
   async function confirmLeaving() {
     await succession.transferToSuccessor();
@@ -54,13 +49,7 @@ export function LeaveFamilySheet({ family, onClose }) {
       onClose={onClose}
     >
       <SuccessorPicker succession={succession} />
-      {hasUnsentChanges && (
-        <Notice
-          tone="warning"
-          icon="cloud-upload-outline"
-          message={strings.family.unsentChanges}
-        />
-      )}
+      <UnsentChangesNotice />
       {isPlusActive && (
         <Notice
           tone="info"

@@ -1,0 +1,63 @@
+import { useForm } from 'react-hook-form';
+import { useDispatch, useSelector } from 'react-redux';
+import {
+  Button,
+  FormTextField,
+  Notice,
+  Screen,
+  ScreenHeader,
+  ScreenTitle,
+} from '../../components';
+import { LIMITS } from '../../domain';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { selectUser, updateProfile } from '../../state';
+import { strings } from '../../translations';
+
+export function DisplayNameScreen({ navigation }) {
+  const dispatch = useDispatch();
+  const { displayName } = useSelector(selectUser);
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { displayName },
+  });
+  const { discardSheet, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const update = useAsyncAction(async values => {
+    await dispatch(updateProfile(values));
+    allowLeaving();
+    navigation.goBack();
+  });
+  const submitForm = handleSubmit(update.run);
+
+  return (
+    <Screen
+      header={<ScreenHeader isModal />}
+      footer={
+        <Button
+          label={strings.common.save}
+          isLoading={update.isRunning}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScreenTitle
+        title={strings.settings.nameTitle}
+        description={strings.settings.nameDescription}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        limits={LIMITS.displayNameLength}
+        label={strings.settings.name}
+        requiredMessage={strings.settings.nameRequired}
+        autoFocus
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      {update.errorMessage && (
+        <Notice tone="danger" message={update.errorMessage} />
+      )}
+      {discardSheet}
+    </Screen>
+  );
+}
