@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { closeScreen } from '../navigation/closeScreen';
 import { clearDraft } from '../state';
 import { strings } from '../translations';
 import { AppText } from './AppText';
@@ -22,7 +23,7 @@ export function DraftHeader({ draftKey, draftStatus }) {
 
   async function discardDraft() {
     await dispatch(clearDraft(draftKey));
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   return (

@@ -3,16 +3,21 @@ import {
   requestNotificationPermission,
   selectMembers,
   selectNotificationPermission,
+  selectUser,
 } from '../state';
 import { strings } from '../translations';
 import { Notice } from './Notice';
 
-/** Offers the system's permission prompt once the family has a second member, until it is answered. */
+// A push needs a provider's token, and another member to cause it.
+const selectCanReceivePushes = state =>
+  Boolean(selectUser(state)?.pushToken) && selectMembers(state).length > 1;
+
+/** Offers the system's permission prompt once pushes can arrive, until it is answered. */
 export function NotificationPrompt() {
   const dispatch = useDispatch();
   const permission = useSelector(selectNotificationPermission);
-  const memberCount = useSelector(selectMembers).length;
-  if (permission !== 'notRequested' || memberCount < 2) {
+  const canReceivePushes = useSelector(selectCanReceivePushes);
+  if (permission !== 'notRequested' || !canReceivePushes) {
     return null;
   }
   return (

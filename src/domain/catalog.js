@@ -3,9 +3,9 @@ import { createSearchTextCache, parseSearchTerms } from './text';
 
 export const AREAS = [
   'practical',
+  'sensorial',
   'language',
   'math',
-  'sensorial',
   'nature',
   'art',
   'other',

@@ -5,6 +5,8 @@ import { ChildFormScreen } from '../screens/ChildFormScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { DisplayNameScreen } from '../screens/DisplayNameScreen';
 import { ExerciseScreen } from '../screens/ExerciseScreen';
+import { ExportScreen } from '../screens/ExportScreen';
+import { GrowthFormScreen } from '../screens/GrowthFormScreen';
 import { GuideReaderScreen } from '../screens/GuideReaderScreen';
 import { NotSavedScreen } from '../screens/NotSavedScreen';
 import { ObservationFormScreen } from '../screens/ObservationFormScreen';
@@ -12,6 +14,7 @@ import { ObservationScreen } from '../screens/ObservationScreen';
 import { PaywallScreen } from '../screens/PaywallScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { ReflectionFormScreen } from '../screens/ReflectionFormScreen';
+import { ScheduleEntryFormScreen } from '../screens/ScheduleEntryFormScreen';
 import { NotificationRouter } from './NotificationRouter';
 import { TabNavigator } from './TabNavigator';
 
@@ -39,6 +42,7 @@ export function MemberNavigator() {
       />
       <Stack.Screen name="GuideReader" component={GuideReaderScreen} />
       <Stack.Screen name="NotSaved" component={NotSavedScreen} />
+      <Stack.Screen name="Export" component={ExportScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen
         name="Observation"
@@ -54,6 +58,11 @@ export function MemberNavigator() {
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="ActivitySteps" component={ActivityStepsScreen} />
         <Stack.Screen name="ChildForm" component={ChildFormScreen} />
+        <Stack.Screen name="GrowthForm" component={GrowthFormScreen} />
+        <Stack.Screen
+          name="ScheduleEntryForm"
+          component={ScheduleEntryFormScreen}
+        />
         <Stack.Screen
           name="ObservationForm"
           component={ObservationFormScreen}

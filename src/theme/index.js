@@ -1,4 +1,6 @@
+export { getTextTint } from './getTextTint';
 export { maxContentWidth, minTouchTarget, radii, spacing } from './layout';
+export { materialColors } from './materialColors';
 export { palette } from './palette';
 export { fontFamilies, typography } from './typography';
 export { createStyles, useTheme } from './useTheme';

@@ -14,6 +14,11 @@ export const typography = {
     fontSize: 18,
     lineHeight: 24,
   },
+  instruction: {
+    fontFamily: fontFamilies.regular,
+    fontSize: 25,
+    lineHeight: 35,
+  },
   bodyLarge: { fontFamily: fontFamilies.regular, fontSize: 17, lineHeight: 26 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: {
@@ -21,7 +26,9 @@ export const typography = {
     fontSize: 16,
     lineHeight: 22,
   },
+  bodySmall: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   control: { fontFamily: fontFamilies.semibold, fontSize: 14, lineHeight: 19 },
   caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
   label: { fontFamily: fontFamilies.semibold, fontSize: 13, lineHeight: 18 },
+  tab: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
 };

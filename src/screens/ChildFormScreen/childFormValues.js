@@ -23,14 +23,3 @@ export function getChildFields({
     : { schoolStart: null, schoolEnd: null };
   return { ...profile, ...schoolHours };
 }
-
-/** Only edited fields are sent, so another member's edit to a different field survives. */
-export function getChangedChildFields(initialValues, values) {
-  const initialFields = getChildFields(initialValues);
-  return Object.fromEntries(
-    Object.entries(getChildFields(values)).filter(
-      ([name, value]) =>
-        JSON.stringify(value) !== JSON.stringify(initialFields[name]),
-    ),
-  );
-}

@@ -15,6 +15,7 @@ import { ShelfPreview } from './components/ShelfPreview';
 import { Shortcuts } from './components/Shortcuts';
 import { Suggestions } from './components/Suggestions';
 import { TodayHeader } from './components/TodayHeader';
+import { UpcomingSchool } from './components/UpcomingSchool';
 
 export function TodayScreen() {
   const child = useSelector(selectSelectedChild);
@@ -23,6 +24,7 @@ export function TodayScreen() {
     <Screen header={<TodayHeader />} refreshControl={refreshControl}>
       <View style={styles.greeting}>
         <Greeting />
+        {child && <UpcomingSchool child={child} />}
       </View>
       <SyncNotices />
       {child ? (

@@ -11,7 +11,7 @@ export const weeklyReview = {
   noteCount: (label, count) => `${label}, ${formatCount(count, 'note')}`,
 
   areasTitle: name => `What drew ${name} in`,
-  withoutActivity: 'Everyday life',
+  withoutActivity: 'Other notes',
   shelfTitle: 'Shelf changes',
   shelfEvents: {
     added: weekday => `Added ${weekday}`,
@@ -20,6 +20,5 @@ export const weeklyReview = {
   },
   notesTitle: 'Day by day',
   emptyTitle: 'No notes this week',
-  emptyMessage:
-    'Some weeks are lived more than written down. A moment you remember can be added at any time.',
+  emptyMessage: 'Some weeks are lived more than written down.',
 };

@@ -2,28 +2,16 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import {
   Chip,
-  DateTimeField,
+  TimeRangeFields,
   Field,
   ListGroup,
   SwitchRow,
 } from '../../../components';
+import { WEEKDAYS } from '../../../domain';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
 function HoursAndDays({ disabled }) {
-  const { field: start } = useController({
-    name: 'schoolStart',
-    rules: { deps: 'schoolEnd' },
-  });
-  const { field: end, fieldState: endState } = useController({
-    name: 'schoolEnd',
-    rules: {
-      validate: (schoolEnd, { schoolStart }) =>
-        schoolEnd > schoolStart || strings.children.schoolEndTooEarly,
-    },
-  });
   const { field: weekdays, fieldState: weekdaysState } = useController({
     name: 'schoolWeekdays',
     rules: { required: strings.children.schoolDaysRequired },
@@ -40,25 +28,11 @@ function HoursAndDays({ disabled }) {
 
   return (
     <View style={styles.fields}>
-      <View style={styles.row}>
-        <DateTimeField
-          mode="time"
-          label={strings.children.schoolStart}
-          value={start.value}
-          onChange={start.onChange}
-          disabled={disabled}
-          style={styles.time}
-        />
-        <DateTimeField
-          mode="time"
-          label={strings.children.schoolEnd}
-          value={end.value}
-          onChange={end.onChange}
-          error={endState.error?.message}
-          disabled={disabled}
-          style={styles.time}
-        />
-      </View>
+      <TimeRangeFields
+        startName="schoolStart"
+        endName="schoolEnd"
+        disabled={disabled}
+      />
       <Field
         label={strings.children.schoolDays}
         error={weekdaysState.error?.message}
@@ -100,7 +74,5 @@ export function SchoolHoursFields({ disabled }) {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg, padding: spacing.lg },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  time: { flexGrow: 1, flexBasis: 140 },
   weekdays: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { useAddChild } from '../hooks/useAddChild';
+import {
+  selectChildren,
+  selectSelectedChild,
+  setSelectedChildId,
+} from '../state';
+import { createStyles, minTouchTarget, radii, spacing } from '../theme';
+import { strings } from '../translations';
+import { AppText } from './AppText';
+import { Avatar } from './Avatar';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { ListGroup } from './ListGroup';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { Touchable } from './Touchable';
+
+function ChildSheet({ selectedChildId, onClose }) {
+  const dispatch = useDispatch();
+  const children = useSelector(selectChildren);
+  const addChild = useAddChild();
+  return (
+    <Sheet title={strings.children.choose} onClose={onClose}>
+      <ListGroup>
+        {children.map(child => (
+          <ListRow
+            key={child.id}
+            role="radio"
+            aria-label={child.name}
+            aria-checked={child.id === selectedChildId}
+            leading={<Avatar name={child.name} size={40} />}
+            title={child.name}
+            description={strings.children.summary(child)}
+            trailing={
+              child.id === selectedChildId && (
+                <Icon name="checkmark-circle" color="primary" />
+              )
+            }
+            onPress={() => {
+              onClose();
+              dispatch(setSelectedChildId(child.id));
+            }}
+          />
+        ))}
+      </ListGroup>
+      <Button
+        variant="secondary"
+        icon="add"
+        label={strings.children.add}
+        onPress={() => {
+          onClose();
+          addChild();
+        }}
+      />
+    </Sheet>
+  );
+}
+
+/** Shows and changes the selected child. `isCompact` omits the age, for a header that also has a title. */
+export function ChildSwitcher({ isCompact = false }) {
+  const styles = useStyles();
+  const child = useSelector(selectSelectedChild);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!child) {
+    return null;
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={strings.children.switchFrom(child.name)}
+        onPress={() => setIsSheetOpen(true)}
+        style={[styles.pill, isCompact && styles.compactPill]}
+      >
+        <Avatar name={child.name} />
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}
+        >
+          {child.name}
+          {!isCompact && (
+            <AppText color="textMuted" maxFontSizeMultiplier={1.4}>
+              {`  ${strings.children.shortAge(child.ageMonths)}`}
+            </AppText>
+          )}
+        </AppText>
+        <Icon name="chevron-down" size={16} />
+      </Touchable>
+      {isSheetOpen && (
+        <ChildSheet
+          selectedChildId={child.id}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  pill: {
+    flexShrink: 1,
+    minHeight: minTouchTarget.adult,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: 6,
+    paddingRight: spacing.md,
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+    ...shadows.card,
+  },
+  compactPill: { maxWidth: 170 },
+  name: { flexShrink: 1 },
+}));

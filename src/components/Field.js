@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import { createStyles, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+
+/** A form control with its label above and its error (or hint) and counter below. */
+export function Field({ label, hint, error, counter, style, children }) {
+  const styles = useFieldStyles();
+  const message = error ?? hint;
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="control">{label}</AppText>
+      {children}
+      {(message || counter) && (
+        <View style={styles.footer}>
+          <AppText
+            role={error ? 'alert' : undefined}
+            aria-live="polite"
+            variant="caption"
+            color={error ? 'danger' : 'textMuted'}
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+          {counter}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export const useFieldStyles = createStyles(({ colors }) => ({
+  field: { gap: 6 },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  message: { flex: 1 },
+  input: {
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  focusedInput: { borderColor: colors.primary },
+  invalidInput: { borderColor: colors.danger },
+}));

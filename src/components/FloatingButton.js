@@ -1,0 +1,56 @@
+import { useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { createStyles, radii, spacing, useTheme } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+/** Bottom padding that lets a list's last row scroll clear of the button. */
+export const FLOATING_BUTTON_CLEARANCE = 96;
+
+export function FloatingButton({ label, icon = 'add', onPress }) {
+  const styles = useStyles();
+  const [startColor, endColor] = useTheme().colors.brandGradient;
+  const gradientId = useId();
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <View style={[StyleSheet.absoluteFill, styles.gradient]}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 1 1"
+          preserveAspectRatio="none"
+        >
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+              <Stop offset="0" stopColor={startColor} />
+              <Stop offset="1" stopColor={endColor} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="1" height="1" fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+      <Icon name={icon} color="onBrand" />
+      <AppText variant="bodyStrong" color="onBrand" maxFontSizeMultiplier={1.4}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ shadows }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.screen,
+    bottom: spacing.lg,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    borderRadius: radii.button,
+    ...shadows.floating,
+  },
+  gradient: { borderRadius: radii.button, overflow: 'hidden' },
+}));

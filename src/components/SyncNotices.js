@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import {
+  selectFirstSyncProgress,
+  selectIsOffline,
+  selectNotSavedItems,
+} from '../state';
+import { strings } from '../translations';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Notice } from './Notice';
+import { ProgressBar } from './ProgressBar';
+
+/** The offline, first-download and "Not saved" states. Renders nothing while all is synchronized. */
+export function SyncNotices() {
+  const navigation = useNavigation();
+  const isOffline = useSelector(selectIsOffline);
+  const firstSyncProgress = useSelector(selectFirstSyncProgress);
+  const notSavedCount = useSelector(selectNotSavedItems).length;
+  return (
+    <>
+      {isOffline && (
+        <Notice icon="cloud-offline-outline" message={strings.sync.offline} />
+      )}
+      {!isOffline && firstSyncProgress !== null && (
+        <Card>
+          <AppText variant="bodySmall">
+            {strings.sync.downloadingHistory}
+          </AppText>
+          <ProgressBar
+            label={strings.sync.downloadingHistory}
+            progress={firstSyncProgress}
+          />
+        </Card>
+      )}
+      {notSavedCount > 0 && (
+        <Notice
+          tone="danger"
+          message={strings.sync.notSavedCount(notSavedCount)}
+          onPress={() => navigation.navigate('NotSaved')}
+        />
+      )}
+    </>
+  );
+}

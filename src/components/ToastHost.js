@@ -1,0 +1,123 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {
+  createStyles,
+  maxContentWidth,
+  minTouchTarget,
+  radii,
+  spacing,
+} from '../theme';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const MESSAGE_DURATION_MS = 3000;
+const ACTION_DURATION_MS = 7000;
+// Clears both the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 84;
+
+let isSuppressed = false;
+
+export function showToast(message, { actionLabel, onAction } = {}) {
+  if (isSuppressed) {
+    return;
+  }
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    text1: message,
+    visibilityTime: onAction ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    props: { actionLabel, onAction },
+  });
+}
+
+export function hideToast() {
+  Toast.hide();
+}
+
+/** Hides the current toast and drops new ones while the calling component is mounted. */
+export function useToastSuppression() {
+  useEffect(() => {
+    hideToast();
+    isSuppressed = true;
+    return () => {
+      isSuppressed = false;
+    };
+  }, []);
+}
+
+function ToastBar({ message, actionLabel, onAction }) {
+  const styles = useStyles();
+
+  function runAction() {
+    hideToast();
+    onAction();
+  }
+
+  return (
+    <View style={styles.container}>
+      <View role="status" style={styles.bar}>
+        <AppText
+          variant="bodySmall"
+          color="onInverseSurface"
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {onAction && (
+          <Touchable
+            aria-label={actionLabel}
+            onPress={runAction}
+            style={styles.action}
+          >
+            <AppText
+              variant="bodyStrong"
+              color="onInverseSurface"
+              maxFontSizeMultiplier={1.4}
+            >
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  message: ({ isVisible, text1, props }) =>
+    isVisible ? <ToastBar message={text1} {...props} /> : null,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      config={TOAST_CONFIG}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  container: {
+    width: '100%',
+    maxWidth: maxContentWidth,
+    paddingHorizontal: spacing.screen,
+  },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.input,
+    backgroundColor: colors.inverseSurface,
+    ...shadows.floating,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  action: {
+    minHeight: minTouchTarget.adult,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+  },
+}));

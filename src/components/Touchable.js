@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The base of every control: a Pressable with a role and pressed and disabled feedback. */
+export function Touchable({
+  role = 'button',
+  disabled,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,76 @@
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { AppText, TextField } from '../../../components';
+import {
+  getAcceptedRange,
+  getUnits,
+  validateMeasurement,
+} from '../../../domain';
+import { spacing, useTheme } from '../../../theme';
+import { strings } from '../../../translations';
+import { getRecordFields } from '../growthFormValues';
+
+function getErrorText(measure, fields, unitSystem) {
+  // Reported once, beneath the last of the two measures.
+  if (
+    measure === 'weightKg' &&
+    fields.heightCm === null &&
+    fields.weightKg === null
+  ) {
+    return strings.growth.valueRequired;
+  }
+  const messages = {
+    notANumber: strings.growth.notANumber,
+    outOfRange: strings.growth.outOfRange(
+      strings.growth.measures[measure],
+      ...getAcceptedRange(measure, unitSystem),
+    ),
+  };
+  return messages[validateMeasurement(measure, fields[measure])];
+}
+
+/** One input per unit of `measure`, validated together. */
+export function MeasurementFields({ measure, unitSystem }) {
+  const { colors } = useTheme();
+  const { field, fieldState } = useController({
+    name: measure,
+    rules: {
+      deps: 'weightKg',
+      validate: (_textByUnit, values) =>
+        getErrorText(measure, getRecordFields(values, unitSystem), unitSystem),
+    },
+  });
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        {getUnits(measure, unitSystem).map(unit => (
+          <TextField
+            key={unit}
+            label={strings.growth.fieldLabel(
+              strings.growth.measures[measure],
+              unit,
+            )}
+            inputMode="decimal"
+            value={field.value[unit]}
+            onChangeText={text =>
+              field.onChange({ ...field.value, [unit]: text })
+            }
+            style={styles.field}
+            inputStyle={fieldState.error && { borderColor: colors.danger }}
+          />
+        ))}
+      </View>
+      {fieldState.error && (
+        <AppText role="alert" variant="caption" color="danger">
+          {fieldState.error.message}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  field: { flex: 1 },
+});

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText, Card } from '../../../components';
+import { convertToAmounts, layOutGrowthChart } from '../../../domain';
+import { selectUnitSystem } from '../../../state';
+import { spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { formatDate } from '../../../utils/format';
+import { GrowthChart } from './GrowthChart';
+
+export function GrowthSummary({ records, measure }) {
+  const unitSystem = useSelector(selectUnitSystem);
+  const chart = layOutGrowthChart(records, measure, unitSystem);
+  const measureName = strings.growth.measures[measure];
+
+  if (!chart) {
+    return (
+      <Card>
+        <AppText color="textMuted">
+          {strings.growth.notMeasured(measureName)}
+        </AppText>
+      </Card>
+    );
+  }
+  const latestRecord = chart.points.at(-1).record;
+  return (
+    <Card>
+      <View style={styles.latest}>
+        <AppText variant="title">
+          {strings.growth.amounts(
+            convertToAmounts(measure, latestRecord[measure], unitSystem),
+          )}
+        </AppText>
+        <AppText color="textMuted">
+          {strings.growth.measuredOn(formatDate(latestRecord.date))}
+        </AppText>
+      </View>
+      <GrowthChart
+        chart={chart}
+        label={strings.growth.chart(
+          measureName,
+          chart.unit,
+          chart.points.length,
+        )}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  latest: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,51 @@
+import dayjs from 'dayjs';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText, Icon } from '../../../components';
+import { getUpcomingSchoolBlock, getWeekday } from '../../../domain';
+import { selectNow, selectToday } from '../../../state';
+import { spacing } from '../../../theme';
+import { strings } from '../../../translations';
+import { formatTime, formatTimeRange } from '../../../utils/format';
+
+function describeBlock(
+  { schoolStart, schoolEnd },
+  { weekday, dayOffset, isInProgress },
+) {
+  if (isInProgress) {
+    return strings.schedule.schoolInProgress(formatTime(schoolEnd));
+  }
+  const hours = formatTimeRange(schoolStart, schoolEnd);
+  if (dayOffset === 0) {
+    return strings.schedule.schoolToday(hours);
+  }
+  return dayOffset === 1
+    ? strings.schedule.schoolTomorrow(hours)
+    : strings.schedule.schoolOn(strings.common.weekdays[weekday], hours);
+}
+
+export function UpcomingSchool({ child }) {
+  const today = useSelector(selectToday);
+  const now = useSelector(selectNow);
+  const block = getUpcomingSchoolBlock(
+    child,
+    getWeekday(today),
+    dayjs(now).format('HH:mm'),
+  );
+  if (!block) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name="school-outline" size={18} color="textMuted" />
+      <AppText color="textMuted" style={styles.text}>
+        {describeBlock(child, block)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});

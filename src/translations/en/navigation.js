@@ -1,0 +1,7 @@
+export const navigation = {
+  today: 'Today',
+  activities: 'Activities',
+  exercises: 'Exercises',
+  journal: 'Journal',
+  family: 'Family',
+};
