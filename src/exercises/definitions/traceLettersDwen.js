@@ -1,0 +1,25 @@
+import { yarn } from '../engines/trace/materials/yarn';
+import { Egg, Nest, SpiderWeb } from '../engines/trace/pictures';
+import { TraceEngine } from '../engines/trace/TraceEngine';
+import {
+  createBoardSprite,
+  createLetterParts,
+} from '../engines/trace/traceParts';
+
+const TracedBoard = createBoardSprite(yarn);
+
+export const definition = {
+  id: 'trace-letters-dwen',
+  kind: 'letters',
+  Engine: TraceEngine,
+  thumbnail: [
+    { sprite: TracedBoard, text: 'd', x: -20, y: -4 },
+    { sprite: 'Duck', x: 42, y: 2, scale: 1.3, flipped: true },
+  ],
+  parts: createLetterParts(yarn, {
+    d: { sprite: 'Duck', scale: 2.3 },
+    w: { sprite: SpiderWeb },
+    e: { sprite: Egg },
+    n: { sprite: Nest, scale: 1.15 },
+  }),
+};

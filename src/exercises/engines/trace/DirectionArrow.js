@@ -1,0 +1,42 @@
+import { useDerivedValue } from 'react-native-reanimated';
+import {
+  createPolylinePath,
+  DerivedPath,
+  EMPTY_PATH,
+  roundStroke,
+} from '../../drawing';
+
+const LEAD_POINT_COUNT = 12;
+const WING_LENGTH = 12;
+const WING_ANGLE = 0.75;
+
+/** An arrowhead on the guide, just ahead of the drawn line. */
+export function DirectionArrow({ strokes, trace, color }) {
+  const pathData = useDerivedValue(() => {
+    const stroke = strokes[trace.value.strokeIndex];
+    const tipIndex = trace.value.pointIndex + LEAD_POINT_COUNT;
+    const tip = stroke?.[tipIndex];
+    if (!tip) {
+      return EMPTY_PATH;
+    }
+    const previous = stroke[tipIndex - 2];
+    const direction = Math.atan2(tip.y - previous.y, tip.x - previous.x);
+    const [leftWing, rightWing] = [-WING_ANGLE, WING_ANGLE].map(angle => ({
+      x: tip.x - WING_LENGTH * Math.cos(direction + angle),
+      y: tip.y - WING_LENGTH * Math.sin(direction + angle),
+    }));
+    return (
+      createPolylinePath(stroke.slice(tipIndex - 5, tipIndex + 1)) +
+      createPolylinePath([leftWing, tip, rightWing])
+    );
+  });
+
+  return (
+    <DerivedPath
+      pathData={pathData}
+      {...roundStroke}
+      stroke={color}
+      strokeWidth={4.5}
+    />
+  );
+}

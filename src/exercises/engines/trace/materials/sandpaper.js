@@ -1,0 +1,59 @@
+import { G } from 'react-native-svg';
+import { materialColors, palette } from '../../../../theme';
+import { jitterPoints } from '../../../drawing';
+import { Board, Grain, GuideLine } from '../Board';
+
+/** As in the classroom material: numerals on green, vowels on blue, consonants on pink. */
+export function getSymbolColor(symbol) {
+  if (/\d/.test(symbol)) {
+    return palette.green;
+  }
+  return 'aeiou'.includes(symbol) ? palette.blue : palette.pink;
+}
+
+function Surface({ part, strokes }) {
+  const color = getSymbolColor(part.symbol);
+  return (
+    <G>
+      <Board color={color} />
+      <GuideLine
+        strokes={strokes}
+        stroke={color.shade}
+        strokeWidth={44}
+        transform="translate(0 3)"
+      />
+      <GuideLine
+        strokes={strokes}
+        stroke={materialColors.sandpaper.base}
+        strokeWidth={44}
+      />
+    </G>
+  );
+}
+
+function Texture({ strokes }) {
+  const scatterGrains = seeds =>
+    seeds.flatMap(seed => jitterPoints(strokes.flat(), 15, seed));
+  return (
+    <G>
+      <Grain
+        points={scatterGrains([0, 1000, 2000])}
+        color={materialColors.sandpaper.shade}
+        opacity={0.75}
+      />
+      <Grain
+        points={scatterGrains([3000])}
+        color={palette.walnut.shade}
+        size={1.2}
+        opacity={0.45}
+      />
+    </G>
+  );
+}
+
+export const sandpaper = {
+  Surface,
+  Texture,
+  lineLayers: [{ stroke: palette.walnut.base, strokeWidth: 32 }],
+  arrowColor: palette.walnut.shade,
+};

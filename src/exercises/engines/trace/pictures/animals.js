@@ -1,0 +1,300 @@
+import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { palette } from '../../../../theme';
+import { roundStroke } from '../../../drawing';
+
+const {
+  charcoal,
+  cream,
+  orange,
+  pink,
+  red,
+  violet,
+  walnut,
+  water,
+  white,
+  wood,
+} = palette;
+
+export function Ladybug() {
+  return (
+    <G>
+      <Path
+        d="M-22-16l-8 14M-4-14v12M14-16l8 14M38-38q0-14-6-20M46-36q6-10 14-12"
+        {...roundStroke}
+        stroke={charcoal.base}
+        strokeWidth={4}
+      />
+      <Circle cx={38} cy={-27} r={16} fill={charcoal.base} />
+      <Circle cx={44} cy={-30} r={4.5} fill={white.base} />
+      <Circle cx={45} cy={-30} r={2} fill={charcoal.shade} />
+      <Path d="M-48-13C-48-48-28-66-7-66S34-48 34-13z" fill={red.base} />
+      <Path d="M2-65C20-60 34-42 34-13H18C20-36 14-54 2-65z" fill={red.shade} />
+      {[
+        [-30, -27],
+        [-17, -48],
+        [-5, -26],
+        [9, -46],
+        [21, -25],
+      ].map(([x, y]) => (
+        <Circle key={x} cx={x} cy={y} r={6} fill={charcoal.base} />
+      ))}
+    </G>
+  );
+}
+
+export function Fish() {
+  return (
+    <G>
+      <Path
+        d="M-26-38L-54-62Q-46-38-54-14zM-12-60Q2-82 20-60zM-4-18Q0-2 16-16z"
+        fill={orange.shade}
+      />
+      <Path
+        d="M-34-38C-16-72 34-74 50-38C34-2-16-4-34-38z"
+        fill={orange.base}
+      />
+      <Path
+        d="M16-58Q6-38 16-18M-6-57Q-14-38-6-19"
+        {...roundStroke}
+        stroke={cream.base}
+        strokeWidth={7}
+      />
+      <Circle cx={32} cy={-43} r={3.6} fill={charcoal.base} />
+      <Circle cx={54} cy={-58} r={4} fill={water.shade} />
+      <Circle cx={47} cy={-72} r={5.5} fill={water.shade} />
+    </G>
+  );
+}
+
+export function Octopus() {
+  return (
+    <G>
+      <Path
+        d="M-18-42Q-44-30-50-50M18-42Q44-30 50-50M-9-36Q-14-2-32-7M9-36Q14-2 32-7"
+        {...roundStroke}
+        stroke={violet.shade}
+        strokeWidth={9}
+      />
+      <Path
+        d="M-15-38Q-32-10-50-24M15-38Q32-10 50-24M-4-36Q-2-14-10-5M4-36Q2-14 10-5"
+        {...roundStroke}
+        stroke={violet.base}
+        strokeWidth={9}
+      />
+      <Ellipse cy={-59} rx={28} ry={27} fill={violet.base} />
+      {[-10, 10].map(x => (
+        <G key={x}>
+          <Circle cx={x} cy={-56} r={6} fill={white.base} />
+          <Circle cx={x} cy={-55} r={3} fill={charcoal.base} />
+        </G>
+      ))}
+      <Path
+        d="M-5-44q5 4 10 0"
+        {...roundStroke}
+        stroke={charcoal.base}
+        strokeWidth={2}
+      />
+    </G>
+  );
+}
+
+export function Goat() {
+  return (
+    <G>
+      <Path
+        d="M-24-26V-3M18-26V-3M-38-48l-7-10"
+        {...roundStroke}
+        stroke={wood.shade}
+        strokeWidth={6}
+      />
+      <Path
+        d="M-33-28V-3M9-28V-3"
+        {...roundStroke}
+        stroke={wood.base}
+        strokeWidth={6}
+      />
+      <Path
+        d="M-36-2h6M-27-2h6M6-2h6M15-2h6"
+        stroke={charcoal.base}
+        strokeWidth={4}
+      />
+      <Rect x={-41} y={-53} width={66} height={31} rx={15} fill={wood.base} />
+      <Path d="M-24-53h24c0 16-24 18-24 0z" fill={cream.base} />
+      <Path
+        d="M27-71Q22-88 8-84M33-71Q32-88 21-90"
+        {...roundStroke}
+        stroke={walnut.shade}
+        strokeWidth={4}
+      />
+      <Path d="M38-52l3 16 7-17z" fill={walnut.base} />
+      <Path
+        d="M6-48L20-70Q30-78 38-70L51-58Q52-49 42-50L30-53L23-32z"
+        fill={wood.base}
+      />
+      <Path d="M24-68Q10-72 5-62Q18-58 24-68z" fill={walnut.base} />
+      <Circle cx={35} cy={-64} r={2.3} fill={charcoal.base} />
+      <Circle cx={50} cy={-57} r={2.4} fill={pink.shade} />
+    </G>
+  );
+}
+
+export function Yak() {
+  return (
+    <G>
+      <Path
+        d="M-38-20V0M-24-20V0M4-20V0M18-20V0"
+        stroke={charcoal.base}
+        strokeWidth={9}
+      />
+      <Path
+        d="M-46-48Q-58-40-55-22"
+        {...roundStroke}
+        stroke={walnut.base}
+        strokeWidth={7}
+      />
+      <Path
+        d="M-48-40Q-48-62-22-62Q-6-80 12-70Q30-62 30-40V-12l-7-6-6 8-7-8-7 8-7-8-7 8-7-8-7 8-7-8-7 8-9-6z"
+        fill={walnut.shade}
+      />
+      <Path
+        d="M-34-46v16M-20-42v16M-6-50v18"
+        {...roundStroke}
+        stroke={walnut.base}
+        strokeWidth={2.5}
+      />
+      <Path
+        d="M22-58Q6-62 12-80M44-58Q60-62 54-80"
+        {...roundStroke}
+        stroke={cream.base}
+        strokeWidth={5.5}
+      />
+      <Rect x={17} y={-65} width={32} height={42} rx={15} fill={walnut.base} />
+      <Path
+        d="M17-52Q18-68 33-68T49-52l-6-3-5 4-5-4-5 4-5-4z"
+        fill={charcoal.base}
+      />
+      <Ellipse cx={33} cy={-30} rx={12} ry={8} fill={cream.shade} />
+      <Path
+        d="M26-45h.1M40-45h.1M29-30h.1M37-30h.1"
+        {...roundStroke}
+        stroke={charcoal.shade}
+        strokeWidth={4}
+      />
+    </G>
+  );
+}
+
+export function Zebra() {
+  return (
+    <G>
+      <Path
+        d="M-40-48Q-50-42-49-26"
+        {...roundStroke}
+        stroke={charcoal.base}
+        strokeWidth={4}
+      />
+      <Path
+        d="M-34-30V0M-23-30V0M7-30V0M18-32V0"
+        stroke={white.base}
+        strokeWidth={7}
+      />
+      <Path
+        d="M4-55Q12-76 27-81"
+        {...roundStroke}
+        stroke={charcoal.base}
+        strokeWidth={9}
+      />
+      <Rect x={-43} y={-56} width={68} height={31} rx={15} fill={white.base} />
+      <Path
+        d="M3-50L21-77L25-91L32-80L53-62Q54-50 43-53L31-58L24-36z"
+        fill={white.base}
+      />
+      <Path d="M47-67l6 5Q55-50 43-53l-3-1z" fill={charcoal.base} />
+      <Path
+        d="M-35-54l4 22 3-24zM-23-56l4 26 3-26zM-11-56l4 24 3-24zM1-56l8 22-2-22zM9-60l16 11-12-16zM16-70l13 10-10-15z"
+        fill={charcoal.base}
+      />
+      <Path
+        d="M-37.5-2h7m4 0h7m23 0h7m4 0h7M-37.5-11h7m4 0h7m23 0h7m4 0h7M-37.5-20h7m4 0h7m23 0h7m4 0h7"
+        stroke={charcoal.base}
+        strokeWidth={3.5}
+      />
+      <Circle cx={35} cy={-69} r={2.3} fill={charcoal.base} />
+    </G>
+  );
+}
+
+export function SpiderWeb() {
+  const sectorAngles = [0, 45, 90, 135, 180, 225, 270, 315];
+  return (
+    <G transform="translate(0 -46)">
+      {sectorAngles.map(angle => (
+        <Path
+          key={angle}
+          d="M0 0H45M40 0Q30 12 28.3 28.3M27 0Q20 8 19 19M14 0Q11 4 10 10"
+          transform={`rotate(${angle})`}
+          {...roundStroke}
+          stroke={violet.base}
+          strokeWidth={2}
+        />
+      ))}
+      <Path
+        d="M10 8l20 18M8 14l24 6M8 21l24-8M11 27l18-20"
+        {...roundStroke}
+        stroke={walnut.shade}
+        strokeWidth={2.2}
+      />
+      <Circle cx={20} cy={17} r={7} fill={walnut.shade} />
+    </G>
+  );
+}
+
+export function Egg() {
+  return (
+    <G>
+      <Path
+        d="M0-86C14-86 24-62 24-48S14-24 0-24-24-34-24-48-14-86 0-86z"
+        fill={cream.base}
+      />
+      <Path
+        d="M4-85C16-80 24-60 24-48S14-24 4-24C16-40 16-66 4-85z"
+        fill={cream.shade}
+      />
+      <Path
+        d="M-26-40H26C26-24 16-16 6-14V-7L17-3V0H-17V-3L-6-7V-14C-16-16-26-24-26-40z"
+        fill={red.base}
+      />
+      <Path
+        d="M14-40H26C26-24 16-16 6-14C12-22 14-30 14-40z"
+        fill={red.shade}
+      />
+    </G>
+  );
+}
+
+export function Nest() {
+  return (
+    <G>
+      <Ellipse cy={-38} rx={47} ry={11} fill={walnut.shade} />
+      <Ellipse cx={-22} cy={-46} rx={13} ry={17} fill={water.shade} />
+      <Ellipse cx={22} cy={-46} rx={13} ry={17} fill={water.shade} />
+      <Ellipse cy={-50} rx={14} ry={19} fill={cream.base} />
+      <Path
+        d="M-50-40Q0-26 50-40C48-12 28 0 0 0S-48-12-50-40z"
+        fill={walnut.base}
+      />
+      <Path
+        d="M-56-36Q-20-22 16-28M-4-20Q30-18 57-38M-44-20Q-20-8 8-11M20-9Q36-12 48-22"
+        {...roundStroke}
+        stroke={wood.base}
+        strokeWidth={3}
+      />
+      <Path
+        d="M-52-24Q-30-16-14-19M22-29L46-34"
+        {...roundStroke}
+        stroke={walnut.shade}
+        strokeWidth={3}
+      />
+    </G>
+  );
+}
