@@ -13,11 +13,13 @@ from littleshelf.billing.router import router as billing_router
 from littleshelf.catalog.loader import load_catalog
 from littleshelf.catalog.router import router as catalog_router
 from littleshelf.children.router import router as children_router
+from littleshelf.exports.router import router as exports_router
 from littleshelf.families.router import router as families_router
 from littleshelf.growth.router import router as growth_router
 from littleshelf.inbox.router import router as inbox_router
 from littleshelf.mail.router import router as mail_router
 from littleshelf.observations.router import router as observations_router
+from littleshelf.photos.router import router as photos_router
 from littleshelf.readiness.router import router as readiness_router
 from littleshelf.reflections.router import router as reflections_router
 from littleshelf.runtime import Services, create_runtime
@@ -36,6 +38,7 @@ from littleshelf.web.health import router as health_router
 ROUTERS = [
     sync_router,
     observations_router,
+    photos_router,
     shelf_router,
     catalog_router,
     inbox_router,
@@ -44,6 +47,7 @@ ROUTERS = [
     growth_router,
     schedule_router,
     children_router,
+    exports_router,
     families_router,
     users_router,
     auth_router,

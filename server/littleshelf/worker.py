@@ -14,6 +14,7 @@ from littleshelf.auth import apple_tasks
 from littleshelf.auth import tasks as auth_tasks
 from littleshelf.billing import tasks as billing_tasks
 from littleshelf.catalog.loader import load_catalog
+from littleshelf.exports import tasks as export_tasks
 from littleshelf.idempotency import tasks as idempotency_tasks
 from littleshelf.mail import tasks as mail_tasks
 from littleshelf.outbox.runner import JobHandler, run_due_jobs
@@ -31,6 +32,7 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     **mail_tasks.JOB_HANDLERS,
     **push_tasks.JOB_HANDLERS,
     **reminder_tasks.JOB_HANDLERS,
+    **export_tasks.JOB_HANDLERS,
     **storage_tasks.JOB_HANDLERS,
 }
 
@@ -45,6 +47,7 @@ PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
     billing_tasks.enqueue_due_verifications: timedelta(seconds=30),
     mail_tasks.enqueue_due_weekly_emails: timedelta(minutes=1),
     auth_tasks.delete_expired_credentials: timedelta(hours=1),
+    export_tasks.delete_expired_exports: timedelta(hours=1),
     idempotency_tasks.delete_expired_keys: timedelta(hours=1),
 }
 

@@ -7,6 +7,8 @@ from littleshelf.children.access import get_writable_child
 from littleshelf.children.models import Child
 from littleshelf.children.schemas import ChildCreate, ChildUpdate
 from littleshelf.errors import ForbiddenError, InvalidFieldError, UnprocessableError
+from littleshelf.observations.models import Observation
+from littleshelf.photos.objects import enqueue_photo_deletion
 from littleshelf.records import apply_update, get_record, insert_record, is_deleted
 
 MAX_CHILD_COUNT = 12
@@ -41,6 +43,7 @@ async def delete_child(context: MemberContext, *, child_id: UUID) -> None:
         return
     child = await get_record(context, Child, child_id)
     context.require_owner()
+    await enqueue_photo_deletion(context, Observation.child_id == child_id)
     await context.session.delete(child)
     if child.free_slot:
         await reassign_free_slot(context)

@@ -6,6 +6,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from littleshelf.database.base import FamilyRecord, build_child_foreign_key, build_user_reference
+from littleshelf.local_time import convert_to_local_time
 
 PhotoState = Literal["none", "pending", "uploaded"]
 
@@ -26,3 +27,7 @@ class Observation(FamilyRecord):
     observed_at: Mapped[datetime]
     # The author's offset at observed_at. It fixes the note's day and week for every reader.
     utc_offset_minutes: Mapped[int]
+
+    @property
+    def local_time(self) -> datetime:
+        return convert_to_local_time(self.observed_at, self.utc_offset_minutes)

@@ -7,6 +7,7 @@ from littleshelf.inbox.service import notify_observation_created
 from littleshelf.observations.access import get_writable_observation
 from littleshelf.observations.models import Observation
 from littleshelf.observations.schemas import ObservationCreate, ObservationUpdate
+from littleshelf.photos.objects import enqueue_photo_deletion
 from littleshelf.records import apply_update, insert_record, is_deleted
 
 
@@ -36,6 +37,7 @@ async def delete_observation(context: MemberContext, *, observation_id: UUID) ->
     if await is_deleted(context, Observation, observation_id):
         return
     observation = await get_writable_observation(context, observation_id, allow_owner=True)
+    await enqueue_photo_deletion(context, Observation.id == observation_id)
     await context.session.delete(observation)
 
 

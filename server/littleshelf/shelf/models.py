@@ -6,6 +6,7 @@ from sqlalchemy import BigInteger, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from littleshelf.database.base import FamilyRecord, build_child_foreign_key, build_user_reference
+from littleshelf.local_time import convert_to_local_time
 
 ShelfStatus = Literal["on_shelf", "finished"]
 ShelfEventType = Literal["added", "finished", "removed"]
@@ -42,3 +43,7 @@ class ShelfEvent(FamilyRecord):
     utc_offset_minutes: Mapped[int]
     # The order in which the server applied the events; occurred_at comes from phone clocks.
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+
+    @property
+    def local_time(self) -> datetime:
+        return convert_to_local_time(self.occurred_at, self.utc_offset_minutes)
