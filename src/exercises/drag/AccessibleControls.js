@@ -1,0 +1,60 @@
+import { strings } from '../../translations';
+import { AccessibleRegion } from '../drawing';
+import { toRectProps } from './geometry';
+import { getPlacedPieces, SUPPLY_ID } from './placements';
+
+/** Exposes tap, then tap, to screen readers. A pile exposes only its top piece. */
+export function AccessibleControls({ board }) {
+  const { part, state, pieceViews, holdPiece, handleTap } = board;
+  const exposedViews = pieceViews
+    .filter(
+      ({ pileArea }, index) =>
+        !pileArea ||
+        !pieceViews.slice(index + 1).some(view => view.pileArea === pileArea),
+    )
+    .sort(
+      (first, second) =>
+        first.touchArea.y - second.touchArea.y ||
+        first.touchArea.x - second.touchArea.x,
+    );
+
+  return (
+    <>
+      {part.targets.map(target => (
+        <AccessibleRegion
+          key={target.id}
+          testID={`target-${target.id}`}
+          bounds={toRectProps(target.area)}
+          label={strings.materials.target(
+            target.label,
+            getPlacedPieces(part, state, target).length,
+          )}
+          onActivate={() => handleTap(undefined, target.id)}
+        />
+      ))}
+      <AccessibleRegion
+        testID={`target-${SUPPLY_ID}`}
+        bounds={toRectProps(part.supplyArea)}
+        label={strings.materials.supply}
+        onActivate={() => handleTap(undefined, SUPPLY_ID)}
+      />
+      {exposedViews.map(({ piece, target, touchArea }) => (
+        <AccessibleRegion
+          key={piece.id}
+          testID={`${target ? 'placed' : 'loose'}-${piece.value}`}
+          bounds={toRectProps(touchArea)}
+          label={
+            target
+              ? strings.materials.placedPiece(piece.label, target.label)
+              : piece.label
+          }
+          isSelected={piece.id === state.selectedPieceId}
+          onActivate={() => {
+            holdPiece(piece.id);
+            handleTap(piece.id, undefined);
+          }}
+        />
+      ))}
+    </>
+  );
+}

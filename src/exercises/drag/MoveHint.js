@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import {
+  interpolate,
+  useDerivedValue,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { TouchMarker } from '../drawing';
+
+const DELAY_MS = 1500;
+const DURATION_MS = 2800;
+const REPEAT_COUNT = 3;
+
+/** A touch marker that demonstrates one move. With reduced motion it stays hidden. */
+export function MoveHint({
+  from: { x: fromX, y: fromY },
+  to: { x: toX, y: toY },
+}) {
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.value = withDelay(
+      DELAY_MS,
+      withRepeat(withTiming(1, { duration: DURATION_MS }), REPEAT_COUNT),
+    );
+  }, [progress]);
+
+  const marker = useDerivedValue(() => ({
+    x: interpolate(progress.value, [0.1, 0.9], [fromX, toX], 'clamp'),
+    y: interpolate(progress.value, [0.1, 0.9], [fromY, toY], 'clamp'),
+    isVisible: progress.value > 0.01 && progress.value < 0.99,
+  }));
+
+  return <TouchMarker marker={marker} />;
+}

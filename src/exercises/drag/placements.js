@@ -1,0 +1,130 @@
+/**
+ * State operations shared by the drag engines. A state holds `homes` (each piece's
+ * pose in the supply), `drawOrder` (piece ids, back to front) and `placements`
+ * (`{ targetId, index }` of each placed piece).
+ */
+
+/** Destination id of the tray, mat or dish that holds the loose pieces. */
+export const SUPPLY_ID = 'supply';
+
+/** Sattolo's shuffle, which moves every item and so never deals the solved order. */
+function shuffleItems(items, random) {
+  const shuffled = [...items];
+  for (let index = shuffled.length - 1; index > 0; index--) {
+    const otherIndex = Math.floor(random() * index);
+    [shuffled[index], shuffled[otherIndex]] = [
+      shuffled[otherIndex],
+      shuffled[index],
+    ];
+  }
+  return shuffled;
+}
+
+/** Deals `part.homes` at random to the pieces; a piece's own `home` takes precedence. */
+export function createBoardState(part, random = Math.random) {
+  const pieces = shuffleItems(part.pieces, random);
+  return {
+    homes: Object.fromEntries(
+      pieces.map((piece, index) => [piece.id, piece.home ?? part.homes[index]]),
+    ),
+    drawOrder: pieces.map(piece => piece.id),
+    placements: {},
+  };
+}
+
+export function raisePiece(state, pieceId) {
+  return {
+    ...state,
+    drawOrder: [...state.drawOrder.filter(id => id !== pieceId), pieceId],
+  };
+}
+
+/** Returns the pieces on `target` in ascending index order. */
+export function getPlacedPieces(part, { placements }, target) {
+  return part.pieces
+    .filter(piece => placements[piece.id]?.targetId === target.id)
+    .sort(
+      (first, second) =>
+        placements[first.id].index - placements[second.id].index,
+    );
+}
+
+/** Returns the target that holds `piece`, or undefined for a loose piece. */
+export function findTarget(part, state, piece) {
+  return part.targets.find(
+    ({ id }) => id === state.placements[piece.id]?.targetId,
+  );
+}
+
+export function addPlacement(state, piece, target, index = 0) {
+  return {
+    ...state,
+    placements: {
+      ...state.placements,
+      [piece.id]: { targetId: target.id, index },
+    },
+  };
+}
+
+export function removePlacements(state, pieces) {
+  const placements = { ...state.placements };
+  pieces.forEach(piece => delete placements[piece.id]);
+  return { ...state, placements };
+}
+
+export function returnPiece(part, state, piece) {
+  return removePlacements(state, [piece]);
+}
+
+/** Places `piece` on `target` and returns the previous occupant to the supply. */
+export function replaceOccupant(part, state, piece, target) {
+  return addPlacement(
+    removePlacements(state, getPlacedPieces(part, state, target)),
+    piece,
+    target,
+  );
+}
+
+/** Moves `piece` to the position of `placedPiece`, and `placedPiece` to where `piece` was. */
+export function swapPieces(state, piece, placedPiece) {
+  const placements = {
+    ...state.placements,
+    [piece.id]: state.placements[placedPiece.id],
+    [placedPiece.id]: state.placements[piece.id],
+  };
+  return removePlacements(
+    { ...state, placements },
+    placements[placedPiece.id] ? [] : [placedPiece],
+  );
+}
+
+export function swapWithOccupant(part, state, piece, target) {
+  const [occupant] = getPlacedPieces(part, state, target);
+  return occupant
+    ? swapPieces(state, piece, occupant)
+    : addPlacement(state, piece, target);
+}
+
+/** Places `piece` in the first empty one of `target.cells`. Returns `state` if there is none. */
+export function fillEmptyCell(part, state, piece, target) {
+  const usedIndexes = getPlacedPieces(part, state, target).map(
+    ({ id }) => state.placements[id].index,
+  );
+  const emptyIndex = target.cells.findIndex(
+    (_, index) => !usedIndexes.includes(index),
+  );
+  return emptyIndex === -1
+    ? state
+    : addPlacement(state, piece, target, emptyIndex);
+}
+
+export function getCellPose(part, state, piece, target) {
+  return target.cells[state.placements[piece.id].index];
+}
+
+/** Returns whether every target holds a piece with the target's `value`. */
+export function areTargetsMatched(part, state) {
+  return part.targets.every(
+    target => getPlacedPieces(part, state, target)[0]?.value === target.value,
+  );
+}

@@ -1,0 +1,19 @@
+import { DragSurface, EmptySlot, useDragBoard } from '../../drag';
+import { getBounds } from '../../drag/geometry';
+import * as orderState from './orderState';
+
+/** Outlines every slot of a row, or the first position of a stack. */
+export function OrderEngine({ part, onComplete }) {
+  const board = useDragBoard(orderState, part, onComplete);
+  const [firstPiece] = part.pieces;
+  const emptyTargets = part.targets.filter(
+    target => !board.pieceViews.some(view => view.target === target),
+  );
+  return (
+    <DragSurface board={board}>
+      {emptyTargets.map(target => (
+        <EmptySlot key={target.id} area={getBounds(firstPiece, target.pose)} />
+      ))}
+    </DragSurface>
+  );
+}

@@ -1,0 +1,5 @@
+export { Clipped } from './Clipped';
+export { feltColors, lightenColor, mixColors, paleWood } from './colorMixing';
+export { Positioned } from './Positioned';
+export { Card, Recess, Rug, Slab, Tray } from './surfaces';
+export { Letter, Numeral, Picture } from './symbols';
