@@ -28,7 +28,9 @@ async function swipeAndTap(phone, activityId, actionLabel) {
   const { x, y, width } = await row.boundingBox();
   const touch = await createTouch(phone);
   await touch.drag({ x: x + width - 80, y: y + 40 }, { x: x + 40, y: y + 40 });
-  await row.locator('..').getByLabel(actionLabel, { exact: true }).tap();
+  // A trial tap waits for the row to stop sliding.
+  await row.getByLabel(/^Arrange/).tap({ trial: true });
+  await row.getByLabel(actionLabel, { exact: true }).tap();
 }
 
 test('dragging a handle reorders the shelf', async ({ openPhone }) => {
