@@ -27,12 +27,13 @@ export function PurchaseFooter({ request }) {
   const isOffline = useSelector(selectIsOffline);
   const { price, loadPrice } = useStorePrice({ isOffline });
 
-  if (request.isUnconfirmed) {
+  if (request.hasUnconfirmedPurchase) {
     return (
       <>
-        <Notice {...request.notice} />
+        {request.notice && <Notice {...request.notice} />}
         <Button
           label={strings.plus.confirmPurchase}
+          isLoading={request.isRestoring}
           onPress={request.startRestore}
         />
       </>

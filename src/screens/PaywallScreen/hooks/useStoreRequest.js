@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useHasEverBeenTrue } from '../../../hooks/useHasEverBeenTrue';
 import { purchasePlus, restorePlus } from '../../../state';
 import { strings } from '../../../translations';
 
@@ -15,6 +16,7 @@ export function useStoreRequest() {
     setRequest({ type: requestType });
     setRequest({ outcome: await dispatch(THUNKS[requestType]()) });
   });
+  const hasUnconfirmedPurchase = useHasEverBeenTrue(outcome === 'unconfirmed');
 
   const message = errorMessage ?? strings.plus.outcomes[outcome];
   const tone =
@@ -24,7 +26,7 @@ export function useStoreRequest() {
     startRestore: () => run('restore'),
     isPurchasing: isRunning && type === 'purchase',
     isRestoring: isRunning && type === 'restore',
-    isUnconfirmed: outcome === 'unconfirmed',
+    hasUnconfirmedPurchase,
     notice: message && { tone, message },
   };
 }
