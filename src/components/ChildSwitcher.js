@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAddChild } from '../hooks/useAddChild';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import {
   selectChildren,
   selectSelectedChild,
@@ -62,6 +63,7 @@ function ChildSheet({ selectedChildId, onClose }) {
 export function ChildSwitcher({ isCompact = false }) {
   const styles = useStyles();
   const child = useSelector(selectSelectedChild);
+  const isAvatarHidden = useIsNarrowScreen() && isCompact;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!child) {
     return null;
@@ -71,9 +73,13 @@ export function ChildSwitcher({ isCompact = false }) {
       <Touchable
         aria-label={strings.children.switchFrom(child.name)}
         onPress={() => setIsSheetOpen(true)}
-        style={[styles.pill, isCompact && styles.compactPill]}
+        style={[
+          styles.pill,
+          isCompact && styles.compactPill,
+          isAvatarHidden && styles.textOnlyPill,
+        ]}
       >
-        <Avatar name={child.name} />
+        {!isAvatarHidden && <Avatar name={child.name} />}
         <AppText
           variant="bodyStrong"
           numberOfLines={1}
@@ -113,5 +119,6 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     ...shadows.card,
   },
   compactPill: { maxWidth: 170 },
+  textOnlyPill: { gap: spacing.xs, paddingLeft: 14 },
   name: { flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   ChildSwitcher,
@@ -37,7 +38,7 @@ export function JournalScreen({ navigation }) {
   }
 
   const header = (
-    <ScreenHeader title={strings.journal.title}>
+    <ScreenHeader title={strings.journal.title} style={styles.header}>
       {child && (
         <IconButton
           icon={isSearchOpen ? 'close' : 'search-outline'}
@@ -93,3 +94,8 @@ export function JournalScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name is truncated instead.
+  header: { flexWrap: 'nowrap' },
+});

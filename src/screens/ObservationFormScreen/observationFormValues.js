@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { cleanText, getAuthorDate, getAuthorTime } from '../../domain';
+import { getChangedFields } from '../../utils/getChangedFields';
 
 // `dateTime` is a wall-clock 'YYYY-MM-DD HH:mm', or null for the moment of saving.
 export const formatDateTimeValue = instant =>
@@ -41,17 +42,10 @@ export const getDraftValues = ({
   isPhotoRemoved,
 });
 
-export const getChangedValues = (savedValues, values) =>
-  Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => value !== savedValues[name],
-    ),
-  );
-
 /** `savedValues` is null for a new note, which needs text or a photo to be worth a draft. */
 export const hasUnsavedInput = (savedValues, values) =>
   savedValues
-    ? Object.keys(getChangedValues(savedValues, values)).length > 0
+    ? Object.keys(getChangedFields(savedValues, values)).length > 0
     : cleanText(values.note) !== '' || values.photoFileName !== null;
 
 /** Converts all or some of the values to the fields of `createObservation` and `updateObservation`. */

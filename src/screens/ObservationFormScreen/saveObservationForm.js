@@ -5,10 +5,8 @@ import {
   removePhoto,
   updateObservation,
 } from '../../state';
-import {
-  getChangedValues,
-  getObservationFields,
-} from './observationFormValues';
+import { getChangedFields } from '../../utils/getChangedFields';
+import { getObservationFields } from './observationFormValues';
 
 /** A thunk that queues the form's `values` and then clears its draft. `savedValues` is null for a new note. */
 export const saveObservationForm =
@@ -25,7 +23,7 @@ export const saveObservationForm =
       return;
     }
 
-    const changedValues = getChangedValues(savedValues, values);
+    const changedValues = getChangedFields(savedValues, values);
     if (photoFileName) {
       await dispatch(attachPhoto(id, photoFileName));
     } else if (isPhotoRemoved) {

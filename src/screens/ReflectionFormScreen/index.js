@@ -112,13 +112,15 @@ export function ReflectionFormScreen({ navigation, route }) {
             ? strings.reflections.combinedHint
             : strings.reflections.sharedHint
         }
-        style={styles.fullHeight}
-        inputStyle={styles.fullHeight}
+        style={styles.field}
+        inputStyle={styles.input}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  fullHeight: { flexGrow: 1 },
+  field: { flexGrow: 1 },
+  // Fills the space above the keyboard and scrolls within it, whatever the text's length.
+  input: { height: 0, flexGrow: 1 },
 });

@@ -16,7 +16,7 @@ export const journal = {
   lookBack: 'Look back on this week',
   weekSummary: formatWeekSummary,
   draftWithoutText: 'No words yet',
-  emptyTitle: 'Begin with one small moment',
+  emptyTitle: 'Begin with a moment',
   emptyMessage: name =>
     `What did ${name} choose, repeat or say today? A sentence is enough.`,
   readOnlyEmptyTitle: 'No notes here',

@@ -126,6 +126,8 @@ export function ObservationForm({
         <ReadOnlyNotice child={child} />
         <FormTextField
           multiline
+          // The field grows, and iOS then scrolls the screen to keep the caret above the keyboard.
+          scrollEnabled={false}
           autoFocus={isNew && !child?.isReadOnly}
           name="note"
           limits={LIMITS.noteLength}

@@ -110,5 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   sourceLabel: { flexShrink: 1 },
   placeholder: { minHeight: 52, borderRadius: radii.input },
-  photo: { width: '100%', aspectRatio: 3 / 2 },
+  photo: { width: '100%', aspectRatio: 4 / 3 },
 }));

@@ -9,6 +9,7 @@ import {
   getWeekStart,
   parseLocalDate,
 } from '../../../domain';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServices } from '../../../services/ServicesContext';
 import { selectToday, selectWeekObservations } from '../../../state';
 import { spacing } from '../../../theme';
@@ -17,6 +18,7 @@ import { formatWeekRange } from '../../../utils/format';
 
 export function WeekPicker({ childId, weekStart, onChange }) {
   const { Dialog } = useServices().dateTimePicker;
+  const isNarrowScreen = useIsNarrowScreen();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const today = useSelector(selectToday);
   const nextWeekStart = addDays(weekStart, 7);
@@ -47,7 +49,9 @@ export function WeekPicker({ childId, weekStart, onChange }) {
             : strings.weeklyReview.titleWithYear(sunday.year())}{' '}
           <Icon name="chevron-down" size={12} color="textMuted" />
         </AppText>
-        <AppText variant="title">{weekRange}</AppText>
+        <AppText variant={isNarrowScreen ? 'heading' : 'title'}>
+          {weekRange}
+        </AppText>
       </Touchable>
       <IconButton
         icon="chevron-back"

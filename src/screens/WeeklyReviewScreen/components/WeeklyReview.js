@@ -3,52 +3,22 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
-  EmptyState,
-  HistoryLoadingState,
   ObservationList,
   ReadOnlyNotice,
   SectionHeader,
   SyncNotices,
 } from '../../../components';
-import { addDays } from '../../../domain';
-import {
-  selectIsHistoryLoaded,
-  selectReflectionConflict,
-  selectToday,
-} from '../../../state';
+import { selectReflectionConflict } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { useWeekSummary } from '../hooks/useWeekSummary';
 import { AreaCounts } from './AreaCounts';
 import { DayStrip } from './DayStrip';
+import { EmptyWeekCard } from './EmptyWeekCard';
 import { ReflectionCard } from './ReflectionCard';
 import { ReflectionConflictCard } from './ReflectionConflictCard';
 import { ShelfChanges } from './ShelfChanges';
 import { WeekPicker } from './WeekPicker';
-
-function EmptyWeek({ child, weekStart }) {
-  const navigation = useNavigation();
-  const isHistoryLoaded = useSelector(selectIsHistoryLoaded);
-  const today = useSelector(selectToday);
-  const sunday = addDays(weekStart, 6);
-  if (!isHistoryLoaded) {
-    return <HistoryLoadingState />;
-  }
-  return (
-    <EmptyState
-      illustration="emptyWeek"
-      title={strings.weeklyReview.emptyTitle}
-      message={strings.weeklyReview.emptyMessage}
-      actionLabel={child.isReadOnly ? undefined : strings.journal.writeNote}
-      onAction={() =>
-        navigation.navigate(
-          'ObservationForm',
-          sunday < today ? { date: sunday } : {},
-        )
-      }
-    />
-  );
-}
 
 export function WeeklyReview({ child, weekStart, onChangeWeek }) {
   const navigation = useNavigation();
@@ -71,20 +41,23 @@ export function WeeklyReview({ child, weekStart, onChangeWeek }) {
         weekStart={weekStart}
         onChange={onChangeWeek}
       />
-      <SyncNotices />
       <ReadOnlyNotice child={child} />
-      {conflict && (
+      {conflict ? (
         <ReflectionConflictCard
           conflict={conflict}
           onCombine={openReflectionForm}
         />
+      ) : (
+        <SyncNotices />
       )}
       <DayStrip
         days={days}
         onSelectDate={date => listRef.current.scrollToDate(date)}
       />
-      {hasNotes && (
+      {hasNotes ? (
         <AreaCounts childName={child.name} areaCounts={areaCounts} />
+      ) : (
+        <EmptyWeekCard child={child} weekStart={weekStart} />
       )}
       {shelfChanges.length > 0 && <ShelfChanges shelfChanges={shelfChanges} />}
       {!conflict && (
@@ -107,7 +80,6 @@ export function WeeklyReview({ child, weekStart, onChangeWeek }) {
       ref={listRef}
       observations={observations}
       header={header}
-      emptyState={<EmptyWeek child={child} weekStart={weekStart} />}
     />
   );
 }
