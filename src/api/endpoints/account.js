@@ -3,6 +3,9 @@ import { getBody } from '../httpClient';
 /** @import * as Schema from '../generated/schema' */
 
 export const createAccountEndpoints = http => ({
+  /** @type {(provider: 'apple' | 'google', body: Schema.AuthorizationUrlRequest) => Promise<Schema.AuthorizationUrlResponse>} */
+  createAuthorizationUrl: (provider, body) =>
+    http.post(`/auth/${provider}/authorization-url`, body).then(getBody),
   /** @type {(provider: 'apple' | 'google', body: Schema.SignInRequest) => Promise<Schema.SignInResponse>} */
   signIn: (provider, body) =>
     http.post(`/auth/${provider}`, body).then(getBody),

@@ -1,0 +1,5 @@
+import { Dialog } from './Dialog';
+
+export function createDateTimePickerService() {
+  return { Dialog };
+}

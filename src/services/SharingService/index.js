@@ -1,0 +1,9 @@
+import { Share } from 'react-native';
+
+export function createSharingService() {
+  return {
+    async shareText(text) {
+      await Share.share({ message: text });
+    },
+  };
+}
