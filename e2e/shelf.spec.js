@@ -1,6 +1,6 @@
 const { addShelfItem, createFamily, listRecords } = require('./support/api');
 const { expect, tapButton, test } = require('./support/fixtures');
-const { createTouch } = require('./support/touch');
+const { createTouch, interpolatePoints } = require('./support/touch');
 
 const ACTIVITY_IDS = ['graded-tower', 'pouring-water', 'sink-or-float'];
 
@@ -27,9 +27,12 @@ async function swipeAndTap(phone, activityId, actionLabel) {
   await row.tap({ trial: true });
   const { x, y, width } = await row.boundingBox();
   const touch = await createTouch(phone);
-  await touch.drag({ x: x + width - 80, y: y + 40 }, { x: x + 40, y: y + 40 });
-  // A trial tap waits for the row to stop sliding.
-  await row.getByLabel(/^Arrange/).tap({ trial: true });
+  const end = { x: x + 40, y: y + 40 };
+  await touch.followPath([
+    ...interpolatePoints({ ...end, x: x + width - 80 }, end),
+    // The finger comes to rest, because Chromium ignores the tap that follows a fling.
+    ...interpolatePoints(end, { ...end, x: end.x - 1 }, 12),
+  ]);
   await row.getByLabel(actionLabel, { exact: true }).tap();
 }
 
