@@ -10,6 +10,11 @@ from sqlalchemy import Connection, NullPool, create_engine, text
 from dev.settings import SERVER_DIRECTORY
 from littleshelf.database.sessions import build_engine_url
 
+TERMINATE_OWN_CONNECTIONS = text(
+    "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+    " WHERE datname = :name AND usename = session_user"
+)
+
 
 @contextmanager
 def connect_to_server(database_url: str) -> Iterator[Connection]:
@@ -41,9 +46,12 @@ def create_database_if_absent(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
+    name = get_database_name(database_url)
     with connect_to_server(database_url) as connection:
-        quoted_name = connection.dialect.identifier_preparer.quote(get_database_name(database_url))
-        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)"))
+        # WITH (FORCE) can fail for a non-superuser while autovacuum is in the database.
+        connection.execute(TERMINATE_OWN_CONNECTIONS, {"name": name})
+        quoted_name = connection.dialect.identifier_preparer.quote(name)
+        connection.execute(text(f"DROP DATABASE IF EXISTS {quoted_name}"))
 
 
 def create_alembic_config(database_url: str) -> Config:

@@ -49,7 +49,7 @@ class Database:
             pool_size=pool_size,
             max_overflow=0,
             hide_parameters=True,
-            connect_args={"connect_timeout": 5},
+            connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
         )
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
 

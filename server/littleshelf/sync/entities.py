@@ -48,10 +48,10 @@ class SyncEntity:
     async def load_records(self, session: AsyncSession, ids: list[UUID]) -> dict[UUID, SyncRecord]:
         """Load `ids` in one statement. `session` must be restricted to a family."""
         result = await session.execute(self._select_by_ids, {"ids": ids})
-        return {
-            row[self.id_column_name]: self.schema.model_validate(dict(row))
-            for row in result.mappings()
-        }
+        # Pydantic validates plain dicts faster than row mappings or ORM objects.
+        column_names = list(result.keys())
+        rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
+        return {row[self.id_column_name]: self.schema.model_validate(row) for row in rows}
 
 
 # A first synchronization sends these groups in order, so that the app is usable before the

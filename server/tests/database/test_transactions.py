@@ -1,8 +1,11 @@
 from dataclasses import replace
+from datetime import timedelta
 
+from sqlalchemy import func, select, text
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.database import connect_to_server, create_database_if_absent, get_database_name
 from littleshelf.database.sessions import Database
 from tests.support.bodies import build_observation
 from tests.support.callers import parse_error, parse_json
@@ -32,3 +35,17 @@ async def test_unreachable_database_is_reported_as_unavailable(app, runtime, cli
         app.state.runtime = replace(runtime, database=database)
 
         assert parse_error(await client.get("/health")) == UNAVAILABLE_ERROR
+
+
+async def test_times_are_read_in_utc_whatever_the_database_default(unused_database_url):
+    create_database_if_absent(unused_database_url)
+    with connect_to_server(unused_database_url) as connection:
+        name = get_database_name(unused_database_url)
+        connection.execute(text(f"ALTER DATABASE {name} SET timezone = 'America/Chicago'"))
+
+    database = Database(unused_database_url)
+    async with database.begin() as session:
+        current_time = await session.scalar(select(func.now()))
+    await database.close()
+
+    assert current_time.utcoffset() == timedelta(0)

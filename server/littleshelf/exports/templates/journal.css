@@ -43,7 +43,8 @@ h2 {
 .new-day { min-height: 4.75rem; padding-top: 1.25rem; border-top: 1px solid var(--border); }
 h2 + .new-day { border-top: 0; }
 time { position: absolute; left: 0; color: var(--text-muted); font-size: 0.8rem; line-height: 1.2; }
-time b { display: block; color: var(--accent); font-size: 1.5rem; line-height: 1.1; }
+time b { font-size: 1rem; line-height: 1.55; }
+.new-day time b { display: block; color: var(--accent); font-size: 1.5rem; line-height: 1.1; }
 img { display: block; max-width: 100%; max-height: 26rem; margin-bottom: 0.85rem; border-radius: 0.9rem; }
 .text { white-space: pre-wrap; }
 .byline { display: flex; flex-wrap: wrap; align-items: center; gap: 0.3rem 0.7rem; margin-top: 0.45rem; color: var(--text-muted); font-size: 0.85rem; }

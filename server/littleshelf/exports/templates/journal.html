@@ -21,7 +21,7 @@
       {% if note_count %}
         {{ note_count | format_count("note") }}
         {% if photo_count %}and {{ photo_count | format_count("photo") }} {% endif %}
-        from the people who were watching
+        kept by the family
       {% else %}
         The first note is still to come.
       {% endif %}
@@ -38,9 +38,8 @@
         <h2>{{ day.strftime("%B %Y") }} <small>{{ day | format_age(child.birth_date) }}</small></h2>
       {% endif %}
       <article class="entry{{ ' new-day' if is_new_day else '' }}">
-        {% if is_new_day %}
-          <time datetime="{{ day }}"><b>{{ day.day }}</b> {{ day.strftime("%a") }}</time>
-        {% endif %}
+        {# Every entry has its date, because any of them can start a printed page. #}
+        <time datetime="{{ day }}"><b>{{ day.day }}</b> {{ day.strftime("%a") }}</time>
         <div class="{{ entry.kind }}">
           {% if entry.kind == "note" %}
             {% set photo_path = record | find_photo_path(photo_paths) %}
