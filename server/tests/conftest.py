@@ -13,6 +13,10 @@ from dev.services import create_dev_services
 from dev.settings import DevSettings
 from tests.support.callers import sign_in
 from tests.support.families import create_family
+from tests.support.local_provider import LocalProvider
+from tests.support.servers import serve_app
+
+pytest_plugins = ["tests.support.release_fixtures", "tests.support.storage_fixtures"]
 
 FIXTURE_CONTENT_DIRECTORY = Path(__file__).parent / "support" / "content"
 
@@ -92,6 +96,21 @@ async def client(app, settings):
 @pytest.fixture(scope="session")
 def identity_provider(settings):
     return FakeIdentityProvider(settings)
+
+
+@pytest.fixture(scope="module")
+async def shared_local_provider(settings, tmp_path_factory):
+    data_directory = tmp_path_factory.mktemp("provider")
+    provider = LocalProvider(settings.model_copy(update={"data_directory": data_directory}))
+    async with serve_app(provider.app) as provider.url:
+        yield provider
+
+
+@pytest.fixture
+def local_provider(shared_local_provider):
+    """Apple and Google on loopback, with a signing key other than that of the test logins."""
+    shared_local_provider.reset_state()
+    return shared_local_provider
 
 
 @pytest.fixture

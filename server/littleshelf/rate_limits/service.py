@@ -6,9 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import CTE, Executable, bindparam, case, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.auth.models import AuthSession
+from littleshelf.auth.tokens import InvalidSessionError
 from littleshelf.errors import TooManyRequestsError
 from littleshelf.rate_limits.models import RateLimitCounter
 
@@ -66,9 +68,13 @@ class RateLimit:
 
     async def count_request(self, session: AsyncSession, auth_session_id: UUID) -> None:
         """Count a request of the session's user; raise `TooManyRequestsError` over the limit."""
-        result = await session.execute(
-            self._count_for_session, {"auth_session_id": auth_session_id}
-        )
+        try:
+            result = await session.execute(
+                self._count_for_session, {"auth_session_id": auth_session_id}
+            )
+        except IntegrityError as error:
+            # The account was deleted while this statement waited for its counter.
+            raise InvalidSessionError from error
         if row := result.first():
             self.enforce(row.request_count, row.time_remaining)
 

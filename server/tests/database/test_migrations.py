@@ -1,5 +1,5 @@
 from alembic import command
-from sqlalchemy import NullPool, create_engine, inspect
+from sqlalchemy import NullPool, create_engine, inspect, text
 
 from dev.database import create_alembic_config, create_database_if_absent, migrate_database
 
@@ -17,3 +17,30 @@ def test_downgrade_removes_every_table(unused_database_url):
 
     engine = create_engine(unused_database_url, poolclass=NullPool)
     assert inspect(engine).get_table_names() == ["alembic_version"]
+
+
+def test_upgrade_schedules_enabled_reminders_and_emails(unused_database_url):
+    create_database_if_absent(unused_database_url)
+    command.upgrade(create_alembic_config(unused_database_url), "0003")
+    engine = create_engine(unused_database_url, poolclass=NullPool)
+    with engine.begin() as connection:
+        connection.execute(
+            text("""
+                INSERT INTO users (id, auth_provider, subject, display_name, reminder_enabled,
+                    reminder_time, time_zone, weekly_email_enabled, created_at)
+                VALUES (gen_random_uuid(), 'google', 'ana', 'Ana', true,
+                    '07:30', 'Asia/Tokyo', true, now())
+            """)
+        )
+
+    migrate_database(unused_database_url)
+
+    with engine.connect() as connection:
+        result = connection.execute(
+            text("""
+                SELECT to_char(next_reminder_at AT TIME ZONE time_zone, 'HH24:MI'),
+                    to_char(next_weekly_email_at AT TIME ZONE time_zone, 'Dy HH24:MI')
+                FROM users
+            """)
+        )
+        assert result.one() == ("07:30", "Sun 20:00")

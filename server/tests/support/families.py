@@ -24,6 +24,14 @@ class FamilyFixture:
         parse_json(await member.post("/families/join", {"code": self.invite_code}))
         return member
 
+    async def transfer_ownership(self, member):
+        parse_json(await self.owner.put(f"/families/{self.id}/owner", {"userId": member.user_id}))
+        self.owner = member
+
+    async def remove_member(self, member):
+        response = await self.owner.delete(f"/families/{self.id}/members/{member.user_id}")
+        assert response.status_code == 204
+
     async def update_columns(self, **values):
         async with self.database.begin() as session:
             await session.execute(update(Family).where(Family.id == self.id).values(**values))

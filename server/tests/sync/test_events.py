@@ -9,6 +9,7 @@ from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 from littleshelf.sync import events
+from tests.support.billing import build_expiry, purchase_plus
 
 TIMEOUT_SECONDS = 30
 CHANGED_MESSAGE = {"type": "changed"}
@@ -131,3 +132,20 @@ async def test_sockets_are_signaled_after_the_listener_reconnects(database, owne
         )
 
     assert await receive_message(websocket) == CHANGED_MESSAGE
+
+
+async def test_lapse_of_plus_signals_other_members(subscribe, owner, member):
+    await purchase_plus(owner)
+    websocket = await subscribe(member)
+
+    await owner.put("/dev/subscription", build_expiry(owner, day_count=-1))
+
+    assert await receive_message(websocket) == CHANGED_MESSAGE
+
+
+async def test_account_deletion_closes_the_socket(subscribe, member):
+    websocket = await subscribe(member)
+
+    await member.delete("/me")
+
+    assert await receive_close_code(websocket) == 4401
