@@ -45,6 +45,9 @@ class SpritePlacement(ContentSchema):
     text: str | None = None
 
 
+Scene = Annotated[list[SpritePlacement], Field(min_length=1)]
+
+
 class ContentItem(ContentSchema):
     id: ContentId
     catalog_order: int
@@ -61,7 +64,7 @@ class ActivitySummary(ContentItem):
     duration_minutes: Annotated[int, Field(gt=0)]
     is_free: bool
     prerequisite_ids: list[ContentId]
-    illustration: list[SpritePlacement]
+    illustration: Scene
 
     @field_validator("max_age_months")
     @classmethod
@@ -112,7 +115,7 @@ class Guide(ContentItem):
     topic: GuideTopic
     summary: RequiredText
     related_activity_ids: list[ContentId]
-    illustration: list[SpritePlacement]
+    illustration: Scene
     body_markdown: RequiredText
 
 

@@ -14,6 +14,17 @@ from littleshelf.schemas import Environment
 from littleshelf.settings import CONTENT_DIRECTORY
 
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.?])\s+")
+METRIC_LENGTH = re.compile(r"\d (cm|mm)\b")
+PROHIBITED_MATERIALS = re.compile(
+    r"button batter|water bead|balloon|kidney bean|honey|\bflour", re.IGNORECASE
+)
+# Each alternative is a word prefix, so inflected forms match too.
+WORDS_TO_AVOID = re.compile(
+    r"\b(?:delay|disorder|symptom|therap|assess"
+    r"|milestone|normal|abnormal|behind|advanced|should by now"
+    r"|good job|smart|perfect|wrong|naughty|reward)",
+    re.IGNORECASE,
+)
 
 
 @pytest.fixture(scope="module")
@@ -64,6 +75,30 @@ def test_no_small_parts_or_magnets_under_36_months(activities):
     hazardous = [item for item in activities if {"small_parts", "magnets"} & set(item.hazards)]
 
     assert [item.id for item in hazardous if item.min_age_months < 36] == []
+
+
+def test_safety_notes_state_a_size_under_36_months(activities):
+    under_three = [item for item in activities if item.min_age_months < 36]
+
+    assert [
+        item.id for item in under_three if not METRIC_LENGTH.search(" ".join(item.safety))
+    ] == []
+
+
+def test_no_activity_lists_a_prohibited_material(activities):
+    assert [
+        item.id for item in activities if PROHIBITED_MATERIALS.search(" ".join(item.materials))
+    ] == []
+
+
+def test_no_content_file_contains_a_word_to_avoid():
+    occurrences = [
+        (path.name, word)
+        for path in CONTENT_DIRECTORY.rglob("*.toml")
+        for word in WORDS_TO_AVOID.findall(path.read_text(encoding="utf-8"))
+    ]
+
+    assert occurrences == []
 
 
 def test_no_step_sentence_appears_in_more_than_three_activities(activities):

@@ -25,6 +25,8 @@ def edit_activity_file(content_directory, original, replacement):
         ("max_age_months = 48", "max_age_months = 12", "max_age_months"),
         ('"Pour slowly."', '" "', "steps.1"),
         ("small_parts =", "choking =", "safety.choking"),
+        ("Keep rice away from babies.", " ", "safety.small_parts"),
+        ('{ sprite = "Pitcher", x = -24 }', "", "illustration"),
         ("x = -24", "left = -24", "illustration.0.left"),
         ('title = "Pouring rice"', "title = Pouring rice", "line 2"),
     ],
@@ -35,6 +37,14 @@ def test_malformed_file_is_reported_with_its_name_and_field(
     edit_activity_file(content_directory, original, replacement)
 
     with pytest.raises(ContentError, match=rf"pouring-rice\.toml: .*{expected_location}"):
+        load_catalog(content_directory)
+
+
+def test_guide_without_an_illustration_is_rejected(content_directory):
+    path = content_directory / "guides" / "a-low-shelf.toml"
+    path.write_text(path.read_text().replace('{ sprite = "LowShelf" }', ""))
+
+    with pytest.raises(ContentError, match=r"a-low-shelf\.toml: illustration"):
         load_catalog(content_directory)
 
 
