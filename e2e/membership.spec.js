@@ -43,7 +43,7 @@ test('notes queued before a 401 are sent once when their author signs in again',
   await openTab(page, 'Journal');
   await expect(getVisibleText(page, NOTES[1])).toBeVisible();
   await expect(page.getByText('Waiting to sync')).toHaveCount(0);
-  expect(await listNotes(owner)).toEqual(NOTES);
+  await expect.poll(() => listNotes(owner)).toEqual(NOTES);
 });
 
 test('notes queued before a 401 are neither shown nor sent when another user signs in', async ({

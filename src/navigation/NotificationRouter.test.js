@@ -75,6 +75,21 @@ test('a press with an unknown type opens the inbox', async () => {
   expect(navigation.getCurrentRoute().name).toBe('Inbox');
 });
 
+test('a pressed reminder does not interrupt the editing of a note', async () => {
+  const params = { observationId: OBSERVATION.id };
+  const { navigation, services } = await renderWithNote({
+    screen: 'ObservationForm',
+    params,
+  });
+  await act(async () =>
+    services.notifications.onOpen.emit({ type: 'reminder' }),
+  );
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'ObservationForm',
+    params,
+  });
+});
+
 describe('during an exercise', () => {
   test('a push is not displayed', async () => {
     const { services } = await renderWithNote(EXERCISE_OPTIONS);

@@ -8,7 +8,8 @@ export function openNotificationTarget(navigation, { type, targetRef }) {
     case 'member_joined':
       return navigateToTabScreen(navigation, 'FamilyTab', 'Family');
     case 'reminder':
-      return navigation.navigate('ObservationForm');
+      // With `merge`, a form that is already open keeps its params.
+      return navigation.navigate('ObservationForm', undefined, { merge: true });
     default:
       return navigateToTabScreen(navigation, 'TodayTab', 'Inbox');
   }

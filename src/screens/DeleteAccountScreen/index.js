@@ -68,16 +68,7 @@ export function DeleteAccountScreen({ navigation }) {
   }
 
   return (
-    <Screen
-      header={<ScreenHeader />}
-      footer={
-        <Button
-          variant="danger"
-          label={strings.settings.deleteMyAccount}
-          onPress={() => setIsConfirming(true)}
-        />
-      }
-    >
+    <Screen header={<ScreenHeader />}>
       <ScreenTitle
         title={strings.settings.deleteTitle}
         description={strings.settings.deleteDescription}
@@ -116,6 +107,11 @@ export function DeleteAccountScreen({ navigation }) {
           onPress={() => navigation.navigate('Export')}
         />
       )}
+      <Button
+        variant="danger"
+        label={strings.settings.deleteMyAccount}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <ConfirmSheet
           title={strings.settings.deleteConfirmTitle}

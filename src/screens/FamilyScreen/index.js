@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   Button,
@@ -18,14 +18,14 @@ import { InviteSection } from './components/InviteSection';
 import { LeaveFamilySheet } from './components/LeaveFamilySheet';
 import { MemberList } from './components/MemberList';
 
-function FamilyDetails({ family }) {
+function FamilyDetails({ family, onInvite }) {
   const [isLeaving, setIsLeaving] = useState(false);
   return (
     <>
       <SyncNotices />
       <FamilyBanner family={family} />
       <ChildList />
-      <MemberList family={family} />
+      <MemberList family={family} onInvite={onInvite} />
       <NotificationPrompt />
       <InviteSection family={family} />
       <Button
@@ -43,8 +43,10 @@ function FamilyDetails({ family }) {
 export function FamilyScreen({ navigation }) {
   const family = useSelector(selectFamily);
   const refreshControl = useRefreshControl();
+  const scrollViewRef = useRef(null);
   return (
     <Screen
+      ref={scrollViewRef}
       refreshControl={refreshControl}
       header={
         <ScreenHeader title={strings.family.title}>
@@ -56,7 +58,14 @@ export function FamilyScreen({ navigation }) {
         </ScreenHeader>
       }
     >
-      {family ? <FamilyDetails family={family} /> : <NoChildState />}
+      {family ? (
+        <FamilyDetails
+          family={family}
+          onInvite={() => scrollViewRef.current.scrollToEnd()}
+        />
+      ) : (
+        <NoChildState />
+      )}
     </Screen>
   );
 }

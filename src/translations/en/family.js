@@ -33,6 +33,7 @@ export const family = {
     `${name} loses access right away. Their notes stay, shown as “Former member”, and your invite code changes.`,
   removed: name => `${name} was removed`,
 
+  invite: 'Invite',
   inviteTitle: 'Invite someone',
   inviteDescription:
     'A partner, grandparent or sitter can join with this code.',
@@ -40,7 +41,7 @@ export const family = {
   validUntil: (date, time) => `Works until ${date} at ${time}`,
   validUntilFormat: 'MMMM D',
   shareCode: 'Share code',
-  copyCode: 'Copy code',
+  copyCode: 'Copy',
   invitation: (familyName, code, validUntil) =>
     `Join “${familyName}” on Little Shelf. Sign in, choose “Join with code” and enter ${code}. ${validUntil}.`,
   newCode: 'New code',

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  AppText,
   Avatar,
+  ButtonRow,
   Chip,
   ListGroup,
   ListRow,
@@ -25,14 +25,14 @@ function ChildRow({ child }) {
   }
 
   return (
-    <View style={styles.row}>
-      <Avatar name={child.name} size={44} />
-      <View style={styles.details}>
-        <AppText variant="subheading">{child.name}</AppText>
-        <AppText variant="caption" color="textMuted">
-          {strings.children.summary(child)}
-        </AppText>
-        <View style={styles.links}>
+    <>
+      <ListRow
+        leading={<Avatar name={child.name} size={44} />}
+        title={child.name}
+        description={strings.children.summary(child)}
+      />
+      <View style={styles.links}>
+        <ButtonRow>
           <Chip
             role="button"
             area="math"
@@ -51,9 +51,9 @@ function ChildRow({ child }) {
             aria-label={strings.family.openGrowth(child.name)}
             onPress={openGrowth}
           />
-        </View>
+        </ButtonRow>
       </View>
-    </View>
+    </>
   );
 }
 
@@ -85,17 +85,9 @@ export function ChildList() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.lg,
-    paddingBottom: spacing.md,
-  },
-  details: { flex: 1 },
   links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    marginTop: -spacing.xs,
   },
 });

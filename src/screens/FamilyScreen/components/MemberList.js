@@ -12,7 +12,7 @@ import { strings } from '../../../translations';
 import { formatDate } from '../../../utils/format';
 import { MemberSheet } from './MemberSheet';
 
-export function MemberList({ family }) {
+export function MemberList({ family, onInvite }) {
   const members = useSelector(selectMembers);
   const userId = useSelector(selectUserId);
   const isOwner = useSelector(selectIsOwner);
@@ -52,7 +52,11 @@ export function MemberList({ family }) {
 
   return (
     <>
-      <SectionHeader title={strings.family.members} />
+      <SectionHeader
+        title={strings.family.members}
+        actionLabel={strings.family.invite}
+        onAction={onInvite}
+      />
       <ListGroup>{members.map(renderMember)}</ListGroup>
       {managedMember && (
         <MemberSheet
