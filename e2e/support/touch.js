@@ -1,5 +1,7 @@
 const STAGE_WIDTH = 320;
 const DRAG_STEP_COUNT = 6;
+/** A pointer lifted while moving starts a fling, and Chromium then suppresses the next click. */
+const REST_BEFORE_RELEASE_MS = 100;
 
 /** Returns `stepCount + 1` evenly spaced points from `from` to `to`. */
 function interpolatePoints(from, to, stepCount = DRAG_STEP_COUNT) {
@@ -65,6 +67,7 @@ async function createTouch(page, toPagePoint = point => point) {
     for (const point of otherPoints) {
       await dispatchPoint('touchMove', point, pointerId);
     }
+    await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
     await release(pointerId);
   }
 
