@@ -1,3 +1,4 @@
+const { strings } = require('../src/translations');
 const { addMember, createFamily, listRecords } = require('./support/api');
 const {
   expect,
@@ -42,7 +43,7 @@ test('notes queued before a 401 are sent once when their author signs in again',
 
   await openTab(page, 'Journal');
   await expect(getVisibleText(page, NOTES[1])).toBeVisible();
-  await expect(page.getByText('Waiting to sync')).toHaveCount(0);
+  await expect(page.getByText(strings.sync.waiting)).toHaveCount(0);
   await expect.poll(() => listNotes(owner)).toEqual(NOTES);
 });
 
@@ -60,7 +61,7 @@ test('notes queued before a 401 are neither shown nor sent when another user sig
   await tapButton(page, 'Continue with Google');
 
   await openTab(page, 'Journal');
-  await expect(page.getByText('Begin with one small moment')).toBeVisible();
+  await expect(page.getByText(strings.journal.emptyTitle)).toBeVisible();
   expect(await listNotes(owner)).toEqual([]);
 });
 
