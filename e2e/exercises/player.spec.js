@@ -34,7 +34,10 @@ test('acceptance check 10: a finished counting exercise shows no score or reward
   await expect(phone.getByTestId('exercise-end')).toContainText(
     'Now try it for real',
   );
-  expect((await getPlayer(phone).innerText()).match(/^.*\w.*$/gm)).toEqual([
+  const textOutsidePictures = getPlayer(phone)
+    .getByText(/\w/)
+    .and(phone.locator(':not(svg *)'));
+  expect(await textOutsidePictures.allInnerTexts()).toEqual([
     'Hold to leave',
     'With an adult',
     'Trace the numbers',

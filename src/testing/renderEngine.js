@@ -7,8 +7,9 @@ import { ServicesContext } from '../services/ServicesContext';
 import { layOutStage } from './stageTouches';
 
 /** Renders the first part of an exercise. `onRender` is called on each later React commit. */
-export function renderEngine(exerciseId) {
+export function renderEngine(exerciseId, partOverrides) {
   const { Engine, parts } = loadExercise(exerciseId);
+  const part = { ...parts[0], ...partOverrides };
   const onComplete = jest.fn();
   const onRender = jest.fn();
   const playedSounds = [];
@@ -22,7 +23,7 @@ export function renderEngine(exerciseId) {
       <ServicesContext value={{ sound: { loadSounds: () => soundBank } }}>
         <Stage>
           <Profiler id="engine" onRender={onRender}>
-            <Engine part={parts[0]} onComplete={onComplete} />
+            <Engine part={part} onComplete={onComplete} />
           </Profiler>
         </Stage>
       </ServicesContext>
@@ -31,7 +32,7 @@ export function renderEngine(exerciseId) {
   layOutStage();
   onRender.mockClear();
 
-  return { part: parts[0], onComplete, onRender, playedSounds };
+  return { onComplete, onRender, playedSounds };
 }
 
 /** Runs timers and animation frames. Requires Jest's fake timers. */

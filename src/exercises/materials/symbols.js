@@ -2,20 +2,11 @@ import { Text } from 'react-native-svg';
 import { Sprites } from '../../illustrations';
 import { fontFamilies, palette } from '../../theme';
 import { Glyph } from '../engines/trace/Glyph';
-import { glyphs } from '../engines/trace/glyphs';
 
 /** A letter in the form that the tracing exercises teach, centered on its x-height. */
 export function Letter({ symbol, xHeight, ...glyphProps }) {
-  const { top, bottom } = glyphs[symbol];
   const scale = xHeight / 100;
-  return (
-    <Glyph
-      symbol={symbol}
-      y={((top + bottom) / 2 - 50) * scale}
-      size={165 * scale}
-      {...glyphProps}
-    />
-  );
+  return <Glyph symbol={symbol} size={165 * scale} {...glyphProps} />;
 }
 
 /** A sprite that stands `height` tall, drawn at `scale` and centered on the origin. */

@@ -3,7 +3,7 @@ import { freehandExercises } from './freehandExercises';
 
 export const exercises = {
   title: 'Exercises',
-  introduction: 'A few calm minutes together, then back to real materials.',
+  introduction: 'A calm moment together, then real materials.',
   allKinds: 'All',
   kinds: {
     letters: 'Letters',

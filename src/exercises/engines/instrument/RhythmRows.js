@@ -51,8 +51,8 @@ function RhythmRow({ turn, keys, rowIndex, onPress }) {
         <Path
           d="M24 20L40 30L24 40z"
           {...roundStroke}
-          fill={colors.surfaceRaised}
-          stroke={colors.surfaceRaised}
+          fill={palette.white.base}
+          stroke={palette.white.base}
           strokeWidth={3}
         />
         <Path

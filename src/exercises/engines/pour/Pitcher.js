@@ -60,7 +60,7 @@ export function Pitcher({ pour, trimColor, contentColor, grainColor }) {
         stroke={trimColor}
         strokeWidth={10}
       />
-      <Path d={BODY_PATH} fill={palette.white.base} fillOpacity={0.7} />
+      <Path d={BODY_PATH} fill={palette.white.base} fillOpacity={0.4} />
       <DerivedPath pathData={contentPath} fill={contentColor} />
       <DerivedPath
         pathData={grainPath}

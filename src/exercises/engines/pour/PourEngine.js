@@ -123,7 +123,6 @@ export function PourEngine({ part, onComplete }) {
           {...roundStroke}
           stroke={pitcherColors.trimColor}
           strokeWidth={5}
-          strokeOpacity={0.6}
         />
         <Contents setup={setup} pour={pour} />
       </StageDrawing>

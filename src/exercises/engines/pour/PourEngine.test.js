@@ -5,12 +5,22 @@ import {
   touchDown,
   touchMove,
 } from '../../../testing/stageTouches';
+import { loadExercise } from '../../registry';
 
 jest.useFakeTimers();
 
 const PITCHER = { x: 90, y: 320 };
 const FUNNEL = { x: 220, y: 180 };
-const FULL_POUR_MS = 7500;
+const FULL_POUR_MS = 2500;
+
+/** Raises the flow rate, which keeps the number of simulated frames low. */
+function renderFastPour() {
+  const { id, parts } = loadExercise('pour-rice-through-funnel');
+  const funnel = { capacity: 1, drainRate: 1 };
+  return renderEngine(id, {
+    setup: { ...parts[0].setup, gentleRate: 1, funnel },
+  });
+}
 
 async function holdPitcherOverFunnel() {
   await touchDown(PITCHER);
@@ -18,7 +28,7 @@ async function holdPitcherOverFunnel() {
 }
 
 test('a held pitcher pours to the end without a React render', async () => {
-  const { onComplete, onRender } = renderEngine('pour-rice-through-funnel');
+  const { onComplete, onRender } = renderFastPour();
 
   await holdPitcherOverFunnel();
   await advanceTime(FULL_POUR_MS);
@@ -28,7 +38,7 @@ test('a held pitcher pours to the end without a React render', async () => {
 });
 
 test('tapping the pitcher and then the funnel pours to the end', async () => {
-  const { onComplete } = renderEngine('pour-rice-through-funnel');
+  const { onComplete } = renderFastPour();
 
   await tapPoint(PITCHER);
   await tapPoint(FUNNEL);
@@ -38,9 +48,9 @@ test('tapping the pitcher and then the funnel pours to the end', async () => {
 });
 
 test('an interrupted gesture stops the flow', async () => {
-  const { onComplete } = renderEngine('pour-rice-through-funnel');
+  const { onComplete } = renderFastPour();
   await holdPitcherOverFunnel();
-  await advanceTime(1000);
+  await advanceTime(700);
 
   await touchCancel(FUNNEL);
   await advanceTime(FULL_POUR_MS);
@@ -49,7 +59,7 @@ test('an interrupted gesture stops the flow', async () => {
 });
 
 test('a second finger does not stop the flow', async () => {
-  const { onComplete } = renderEngine('pour-rice-through-funnel');
+  const { onComplete } = renderFastPour();
   await holdPitcherOverFunnel();
 
   await tapPoint(PITCHER, 1);

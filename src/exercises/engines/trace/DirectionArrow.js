@@ -5,13 +5,14 @@ import {
   EMPTY_PATH,
   roundStroke,
 } from '../../drawing';
+import { palette } from '../../../theme';
 
 const LEAD_POINT_COUNT = 12;
 const WING_LENGTH = 12;
 const WING_ANGLE = 0.75;
 
-/** An arrowhead on the guide, just ahead of the drawn line. */
-export function DirectionArrow({ strokes, trace, color }) {
+/** An arrow just ahead of the drawn line, outlined so that it shows on every material. */
+export function DirectionArrow({ strokes, trace }) {
   const pathData = useDerivedValue(() => {
     const stroke = strokes[trace.value.strokeIndex];
     const tipIndex = trace.value.pointIndex + LEAD_POINT_COUNT;
@@ -32,11 +33,19 @@ export function DirectionArrow({ strokes, trace, color }) {
   });
 
   return (
-    <DerivedPath
-      pathData={pathData}
-      {...roundStroke}
-      stroke={color}
-      strokeWidth={4.5}
-    />
+    <>
+      <DerivedPath
+        pathData={pathData}
+        {...roundStroke}
+        stroke={palette.white.base}
+        strokeWidth={9}
+      />
+      <DerivedPath
+        pathData={pathData}
+        {...roundStroke}
+        stroke={palette.orange.shade}
+        strokeWidth={4.5}
+      />
+    </>
   );
 }

@@ -2,7 +2,8 @@ import { Path } from 'react-native-svg';
 import { roundStroke } from '../../drawing';
 import { glyphs } from './glyphs';
 
-const TALLEST_GLYPH_HEIGHT = 165;
+const TALL_LETTER_HEIGHT = 165;
+const X_HEIGHT = 100;
 
 /** A handwritten letter or numeral centered on (`x`, `y`). `size` is the height of a tall letter. */
 export function Glyph({
@@ -15,14 +16,16 @@ export function Glyph({
   ...pathProps
 }) {
   const { top, bottom, width, strokes } = glyphs[symbol];
-  const scale = size / Math.max(TALLEST_GLYPH_HEIGHT, bottom - top);
+  const scale = size / TALL_LETTER_HEIGHT;
+  // Letters center on their x-height, so that a row of them shares a baseline.
+  const centerY = /\d/.test(symbol) ? (top + bottom) / 2 : X_HEIGHT / 2;
   return (
     <Path
       {...roundStroke}
       d={strokes.join('')}
       stroke={color}
       strokeWidth={strokeWidth}
-      transform={`translate(${x} ${y}) scale(${scale}) translate(${-width / 2} ${-(top + bottom) / 2})`}
+      transform={`translate(${x} ${y}) scale(${scale}) translate(${-width / 2} ${-centerY})`}
       {...pathProps}
     />
   );

@@ -41,7 +41,6 @@ import {
  * @typedef {object} TraceMaterial
  * @property {Function} Surface SVG under the line; props `{ part, strokes }`.
  * @property {object[]} lineLayers `Path` props of the drawn line, back to front.
- * @property {string} arrowColor
  * @property {Function} [createLinePath] Worklet that converts the drawn strokes to path data.
  * @property {Function} [Texture] SVG over the line; props `{ part, strokes }`.
  * @property {Function} [Tool] SVG that follows the line's head, with its tip at the origin.
@@ -56,7 +55,6 @@ export function TraceEngine({ part, onComplete }) {
     Tool,
     Stencil,
     lineLayers,
-    arrowColor,
     createLinePath = createStrokesPath,
   } = part.material;
   const scale = useStageScale();
@@ -135,7 +133,7 @@ export function TraceEngine({ part, onComplete }) {
             {...layerProps}
           />
         ))}
-        <DirectionArrow strokes={strokes} trace={trace} color={arrowColor} />
+        <DirectionArrow strokes={strokes} trace={trace} />
       </StageDrawing>
       {Texture && (
         <StageDrawing>

@@ -19,8 +19,7 @@ export function sampleStroke(pathData, { scale = 1, x = 0, y = 0 } = {}) {
   });
 }
 
-/** Returns the strokes of `symbol` as point arrays, centered on the tracing board. */
-export function sampleGlyph(symbol) {
+function sampleCenteredGlyph(symbol) {
   const { top, bottom, width, strokes } = glyphs[symbol];
   const scale = Math.min(
     MAX_GLYPH_SCALE,
@@ -30,6 +29,15 @@ export function sampleGlyph(symbol) {
   const x = GLYPH_AREA.centerX - (scale * width) / 2;
   const y = GLYPH_AREA.centerY - (scale * (top + bottom)) / 2;
   return strokes.map(stroke => sampleStroke(stroke, { scale, x, y }));
+}
+
+// Sampling a curved glyph takes several frames without a JIT compiler.
+const strokesBySymbol = {};
+
+/** Returns the strokes of `symbol` as point arrays, centered on the tracing board. */
+export function sampleGlyph(symbol) {
+  strokesBySymbol[symbol] ??= sampleCenteredGlyph(symbol);
+  return strokesBySymbol[symbol];
 }
 
 /** A part holds either a glyph's `symbol` or an `outline` in stage units. */

@@ -2,10 +2,12 @@ import { getDistance, subdivideSegment } from '../../drawing/geometry';
 import { POINT_SPACING } from './strokeSampling';
 
 // Distances are in stage units.
-const PATH_TOLERANCE = 34;
+const PATH_TOLERANCE = 32;
 const TOUCH_DOWN_RADIUS = 56;
 const LOOKAHEAD_POINT_COUNT = 16;
 const END_SNAP_POINT_COUNT = 6;
+/** Cosine of the widest angle between a movement and the stroke that still draws. */
+const MIN_DIRECTION_COSINE = 0.7;
 /** Pointer travel allowed per unit of progress. The remainder is excess travel. */
 const TRAVEL_PER_PROGRESS = 2;
 /** A touch with more excess travel is scribbling and draws nothing until it lifts. */
@@ -102,18 +104,18 @@ function stepTouch(strokes, state, point) {
     return state;
   }
   const stroke = strokes[state.strokeIndex];
-  // Direction separates the two passes over a retraced stem, as in m or p.
-  const isAlongMovement = index =>
-    (stroke[index].x - stroke[index - 1].x) * (point.x - touch.point.x) +
-      (stroke[index].y - stroke[index - 1].y) * (point.y - touch.point.y) >
-    0;
+  const travel = getDistance(touch.point, point);
+  // Direction also separates the two passes over a retraced stem, as in m or p.
+  const isAlongMovement = index => {
+    const dotProduct =
+      (stroke[index].x - stroke[index - 1].x) * (point.x - touch.point.x) +
+      (stroke[index].y - stroke[index - 1].y) * (point.y - touch.point.y);
+    return dotProduct > MIN_DIRECTION_COSINE * POINT_SPACING * travel;
+  };
   const index = findNearestIndex(stroke, touch.index, point, isAlongMovement);
   const allowedTravel =
     (index - touch.index) * POINT_SPACING * TRAVEL_PER_PROGRESS;
-  const excessTravel = Math.max(
-    0,
-    touch.excessTravel + getDistance(touch.point, point) - allowedTravel,
-  );
+  const excessTravel = Math.max(0, touch.excessTravel + travel - allowedTravel);
   if (excessTravel > MAX_EXCESS_TRAVEL) {
     return { ...state, touch: null };
   }

@@ -72,9 +72,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   progress: {
     position: 'absolute',
     height: '100%',
-    borderBottomWidth: 4,
-    borderBottomColor: colors.primary,
-    backgroundColor: colors.primaryTint,
+    backgroundColor: colors.primary,
+    opacity: 0.3,
   },
   content: {
     height: minTouchTarget.adult,

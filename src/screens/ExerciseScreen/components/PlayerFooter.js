@@ -156,7 +156,9 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     gap: 6,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
-    backgroundColor: colors.surfaceRaised,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
     ...shadows.card,
   },
   next: {

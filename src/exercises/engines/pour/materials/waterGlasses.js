@@ -53,7 +53,7 @@ function Background({ setup }) {
           key={x}
           d={createGlassPath(x, 1)}
           fill={palette.white.base}
-          fillOpacity={0.6}
+          fillOpacity={0.35}
         />
       ))}
     </G>

@@ -89,5 +89,4 @@ export const chalk = {
     { stroke: materialColors.chalk.base, strokeWidth: 38, strokeOpacity: 0.18 },
     { stroke: materialColors.chalk.base, strokeWidth: 30 },
   ],
-  arrowColor: palette.white.base,
 };

@@ -65,5 +65,4 @@ export const clay = {
       transform: 'translate(2.5 3.5)',
     },
   ],
-  arrowColor: materialColors.clayRelief.shade,
 };

@@ -97,6 +97,5 @@ export function createInsetMaterial(color, previousLayers) {
     Stencil,
     Tool,
     lineLayers: [{ stroke: color.base, strokeWidth: LINE_WIDTH }],
-    arrowColor: color.shade,
   };
 }

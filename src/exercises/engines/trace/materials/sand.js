@@ -54,5 +54,4 @@ export const sand = {
     { stroke: palette.blue.shade, strokeWidth: 26 },
     { stroke: palette.blue.base, strokeWidth: 18 },
   ],
-  arrowColor: palette.walnut.shade,
 };

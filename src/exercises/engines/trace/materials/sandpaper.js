@@ -55,5 +55,4 @@ export const sandpaper = {
   Surface,
   Texture,
   lineLayers: [{ stroke: palette.walnut.base, strokeWidth: 32 }],
-  arrowColor: palette.walnut.shade,
 };

@@ -91,5 +91,4 @@ export const slate = {
       transform: 'translate(-7 -7)',
     },
   ],
-  arrowColor: palette.charcoal.base,
 };

@@ -102,5 +102,4 @@ export const yarn = {
     { stroke: palette.yellow.base, strokeWidth: 7.5 },
     { stroke: palette.cream.base, strokeWidth: 1.5, strokeOpacity: 0.5 },
   ],
-  arrowColor: palette.yellow.base,
 };
