@@ -36,6 +36,15 @@ async function saveNoteWithPhoto(page) {
   await tapButton(page, 'Save');
 }
 
+/** The browser needs a connection to load the preview, so the API is blocked while it reloads. */
+async function restartOffline(page) {
+  await page.route(`${process.env.API_URL}/**`, route => route.abort());
+  await page.context().setOffline(false);
+  await page.reload();
+  await page.context().setOffline(true);
+  await page.unrouteAll();
+}
+
 const expectUploadedPhoto = account =>
   expect
     .poll(() => listRecords(account, 'observation'), {
@@ -60,7 +69,6 @@ test('a photo saved offline is pending, and uploads once the phone is online', a
 
 test('a pending photo survives a restart while offline', async ({
   openPhone,
-  baseURL,
 }) => {
   const { owner } = await createFamily();
   const phone = await openPhone(owner);
@@ -68,11 +76,7 @@ test('a pending photo survives a restart while offline', async ({
   await saveNoteWithPhoto(phone);
   await expect(getVisibleText(phone, PENDING_LABEL)).toBeVisible();
 
-  // A phone has the app installed, so the preview's own files bypass the offline emulation.
-  await phone.route(`${baseURL}/**`, async route =>
-    route.fulfill({ response: await route.fetch() }),
-  );
-  await phone.reload();
+  await restartOffline(phone);
   await openTab(phone, 'Journal');
   await expect(getVisibleText(phone, PENDING_LABEL)).toBeVisible();
   await phone.context().setOffline(false);

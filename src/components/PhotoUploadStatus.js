@@ -6,7 +6,7 @@ import {
   selectIsOffline,
   selectPhotoUploadProgress,
 } from '../state';
-import { createStyles, spacing } from '../theme';
+import { createStyles, radii, spacing } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -25,14 +25,18 @@ function PendingUpload({ observationId }) {
     : strings.photos.waiting;
   return (
     <View style={styles.overlay}>
-      <Badge
-        icon="cloud-upload-outline"
-        label={isUploading ? strings.photos.uploading : waitingLabel}
-        style={styles.badge}
-      />
-      {isUploading && (
-        <ProgressBar label={strings.photos.uploading} progress={progress} />
-      )}
+      <View style={styles.pill}>
+        <Badge
+          icon="cloud-upload-outline"
+          label={isUploading ? strings.photos.uploading : waitingLabel}
+          style={styles.badge}
+        />
+        {isUploading && (
+          <View style={styles.progress}>
+            <ProgressBar label={strings.photos.uploading} progress={progress} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -72,11 +76,19 @@ const useStyles = createStyles(({ colors }) => ({
   overlay: {
     position: 'absolute',
     inset: 0,
-    justifyContent: 'space-between',
+    alignItems: 'flex-end',
     padding: 10,
     pointerEvents: 'none',
   },
-  badge: { maxWidth: '100%', alignSelf: 'flex-end' },
+  pill: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.button,
+    backgroundColor: colors.surface,
+  },
+  badge: { flexShrink: 1 },
+  progress: { width: 56, marginRight: spacing.md },
   failure: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,9 @@
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Chip, ChipRow, Field } from '../../../components';
+import { Chip, Field } from '../../../components';
 import { selectChildren } from '../../../state';
+import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 /** Renders nothing when the family's only child is already chosen. */
@@ -25,7 +27,7 @@ export function ChildField() {
       label={strings.observationForm.child}
       error={fieldState.error?.message}
     >
-      <ChipRow>
+      <View role="radiogroup" style={styles.chips}>
         {children.map(child => (
           <Chip
             key={child.id}
@@ -35,7 +37,11 @@ export function ChildField() {
             onPress={() => field.onChange(child.id)}
           />
         ))}
-      </ChipRow>
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { DateTimeField } from '../../../components';
@@ -11,6 +11,7 @@ import { formatDateTimeValue } from '../observationFormValues';
 
 /** `savedDateTime` is always valid, since a note written in another time zone can be ahead of this clock. */
 export function DateTimeFields({ savedDateTime }) {
+  const { trigger } = useFormContext();
   const now = useSelector(selectNow);
   const today = useSelector(selectToday);
   // `now` lags the phone's clock by up to one interval.
@@ -27,6 +28,11 @@ export function DateTimeFields({ savedDateTime }) {
   });
   const [date, time] = (field.value ?? formatDateTimeValue(now)).split(' ');
 
+  function changeDateTime(dateTime) {
+    field.onChange(dateTime);
+    trigger('dateTime');
+  }
+
   return (
     <View style={styles.row}>
       <DateTimeField
@@ -35,7 +41,7 @@ export function DateTimeFields({ savedDateTime }) {
         value={date}
         valueText={formatRelativeDate(date, today)}
         maximumDate={today}
-        onChange={newDate => field.onChange(`${newDate} ${time}`)}
+        onChange={newDate => changeDateTime(`${newDate} ${time}`)}
         style={styles.field}
       />
       <DateTimeField
@@ -44,7 +50,7 @@ export function DateTimeFields({ savedDateTime }) {
         value={time}
         valueText={field.value ? formatTime(time) : strings.observationForm.now}
         error={fieldState.error?.message}
-        onChange={newTime => field.onChange(`${date} ${newTime}`)}
+        onChange={newTime => changeDateTime(`${date} ${newTime}`)}
         style={styles.field}
       />
     </View>

@@ -37,6 +37,14 @@ import { ChildField } from './ChildField';
 import { DateTimeFields } from './DateTimeFields';
 import { PhotoField } from './PhotoField';
 
+/** A text field with an error receives focus. A picker cannot, and may be scrolled out of view. */
+function showPickerError({ childId, dateTime }) {
+  const error = childId ?? dateTime;
+  if (error) {
+    showToast(error.message);
+  }
+}
+
 /**
  * Edits `observation`, or creates one when it is null at mount, continuing `draft` if given.
  * The form stays open if another member deletes the observation, so that the edit reaches "Not saved".
@@ -61,7 +69,6 @@ export function ObservationForm({
   );
   const isNew = savedValues === null;
   const form = useForm({
-    mode: 'onChange',
     defaultValues: draft
       ? getDraftValues(draft)
       : (savedValues ??
@@ -104,7 +111,7 @@ export function ObservationForm({
         label={strings.common.save}
         disabled={picker.isPicking || child?.isReadOnly}
         isLoading={saving.isRunning}
-        onPress={form.handleSubmit(saving.run)}
+        onPress={form.handleSubmit(saving.run, showPickerError)}
       />
     </>
   );
