@@ -13,6 +13,8 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
 const MAX_BYTECODE_MEGABYTES = 6;
 const DEV_MODULE_PATTERN =
   /^(dev|e2e|src\/testing|node_modules\/react-native-web)\//;
+// Gradle's default flags, and Xcode's because the Release configuration sets SOURCEMAP_FILE.
+const HERMES_FLAGS = ['-O', '-output-source-map'];
 const HERMES_DIRECTORIES = {
   'darwin-arm64': 'osx-bin',
   'darwin-x64': 'osx-bin',
@@ -33,7 +35,7 @@ function buildBundle(platform, bundlePath) {
     '--minify': 'false',
     '--bundle-output': bundlePath,
     '--sourcemap-output': `${bundlePath}.map`,
-    '--sourcemap-sources-root': ROOT_DIRECTORY,
+    '--assets-dest': path.join(OUTPUT_DIRECTORY, `${platform}-assets`),
   };
   execFileSync(
     process.execPath,
@@ -50,9 +52,7 @@ function buildBundle(platform, bundlePath) {
 function checkModules(platform, bundlePath) {
   const { sources } = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8'));
   const modulePaths = sources.map(source =>
-    path
-      .relative(ROOT_DIRECTORY, path.resolve(ROOT_DIRECTORY, source))
-      .replaceAll(path.sep, '/'),
+    path.relative(ROOT_DIRECTORY, source).replaceAll(path.sep, '/'),
   );
   const devModulePaths = modulePaths.filter(modulePath =>
     DEV_MODULE_PATTERN.test(modulePath),
@@ -85,7 +85,7 @@ function checkBytecode(platform, bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(
     compilerPath,
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    [...HERMES_FLAGS, '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
     { stdio: 'inherit' },
   );
 

@@ -2,37 +2,33 @@ const assert = require('node:assert/strict');
 const { spawnSync } = require('node:child_process');
 const { test } = require('node:test');
 const kotlin = require('@ast-grep/lang-kotlin');
+const ruby = require('@ast-grep/lang-ruby');
 const swift = require('@ast-grep/lang-swift');
 const { parse, registerDynamicLanguage } = require('@ast-grep/napi');
 const { findFiles, readPlist, readText, readXml } = require('./projectFiles');
 
-registerDynamicLanguage({ kotlin, swift });
+registerDynamicLanguage({ kotlin, ruby, swift });
 
-for (const filePath of findFiles(/\.(kt|swift)$/)) {
-  test(`${filePath} has no syntax errors`, () => {
-    const root = parse(
-      filePath.endsWith('.kt') ? 'kotlin' : 'swift',
-      readText(filePath),
-    ).root();
-    // Tree-sitter marks unexpected text as ERROR, and inserts an empty node for a missing token.
-    const errorNodes = root.findAll({
-      rule: { any: [{ kind: 'ERROR' }, { regex: '^$' }] },
-    });
+const FILE_PATTERNS = {
+  kotlin: /\.kt$/,
+  ruby: /(Podfile|\.podspec)$/,
+  swift: /\.swift$/,
+};
 
-    assert.deepEqual(
-      errorNodes.map(node => `line ${node.range().start.line + 1}`),
-      [],
-    );
-  });
+/** Tree-sitter marks unexpected text as ERROR, and inserts an empty node for a missing token. */
+function findErrorLines(language, filePath) {
+  return parse(language, readText(filePath))
+    .root()
+    .findAll({ rule: { any: [{ kind: 'ERROR' }, { regex: '^$' }] } })
+    .map(node => `line ${node.range().start.line + 1}`);
 }
 
-for (const filePath of findFiles(/(Podfile|\.podspec)$/)) {
-  test(`${filePath} has no syntax errors`, async () => {
-    const { loadPrism } = await import('@ruby/prism');
-    const parseRuby = await loadPrism();
-
-    assert.deepEqual(parseRuby(readText(filePath)).errors, []);
-  });
+for (const [language, filePattern] of Object.entries(FILE_PATTERNS)) {
+  for (const filePath of findFiles(filePattern)) {
+    test(`${filePath} has no syntax errors`, () => {
+      assert.deepEqual(findErrorLines(language, filePath), []);
+    });
+  }
 }
 
 for (const filePath of findFiles(/\.(xml|storyboard|xcscheme)$/)) {

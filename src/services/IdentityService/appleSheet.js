@@ -14,14 +14,8 @@ export async function signInWithAppleSheet(nonceHash) {
       ],
     });
     // Apple sends the name with the first authorization only.
-    const displayName = [fullName?.givenName, fullName?.familyName]
-      .filter(Boolean)
-      .join(' ');
-    return {
-      identityToken,
-      authorizationCode,
-      displayName: displayName || undefined,
-    };
+    const displayName = fullName?.givenName ?? undefined;
+    return { identityToken, authorizationCode, displayName };
   } catch (error) {
     if (error.code === 'ERR_REQUEST_CANCELED') {
       return null;

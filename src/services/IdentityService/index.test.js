@@ -137,7 +137,7 @@ if (Platform.OS === 'ios') {
     };
     const createCodedError = code => Object.assign(new Error(code), { code });
 
-    test('returns the token, the authorization code and the name', async () => {
+    test('returns the token, the authorization code and the given name', async () => {
       signInAsync.mockResolvedValue({
         ...credential,
         fullName: { givenName: 'Ana', familyName: 'Núñez' },
@@ -146,7 +146,7 @@ if (Platform.OS === 'ios') {
       expect(await identity.signIn('apple')).toMatchObject({
         ...credential,
         provider: 'apple',
-        displayName: 'Ana Núñez',
+        displayName: 'Ana',
       });
     });
 
