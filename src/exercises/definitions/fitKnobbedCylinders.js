@@ -1,5 +1,5 @@
 import { Ellipse, Path, Rect } from 'react-native-svg';
-import { ShadedCircle, Stroke } from '../../illustrations/primitives';
+import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { createArea, splitArea, toRectProps } from '../drag';

@@ -2,7 +2,14 @@ import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { createArea, splitArea } from '../drag';
 import { PairMatchEngine } from '../engines/pairMatch/PairMatchEngine';
-import { feltColors, Positioned, Rug, Slab, Tray } from '../materials';
+import {
+  feltColors,
+  mixColors,
+  Positioned,
+  Rug,
+  Slab,
+  Tray,
+} from '../materials';
 import { bellSounds } from '../sounds';
 import { createBellAppearance, StandBell } from './drawings/StandBell';
 
@@ -18,7 +25,10 @@ function createPart(id, noteIndexes) {
     id,
     background: (
       <>
-        <Tray area={cabinetArea} lining={feltColors.forest} />
+        <Tray
+          area={cabinetArea}
+          lining={mixColors(palette.green, palette.charcoal, 0.8)}
+        />
         {shelfAreas.map(({ x, y }) => (
           <Slab
             key={y}

@@ -4,6 +4,7 @@ import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { createArea, expandToTouchTarget } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
+import { getAskewPose } from '../engines/shapeFit/shapeFitState';
 import { Positioned, Rug, Tray } from '../materials';
 import { tableware } from './drawings/placeSetting';
 
@@ -21,6 +22,15 @@ const LAYOUT = {
   napkin: { pose: { x: 54, y: 40 }, home: { x: 268, y: 262, rotation: 84 } },
 };
 const ITEMS = Object.keys(LAYOUT);
+
+/** The plate could cover any other outline whole, so it rests to one side of it. */
+function getMismatchPose(piece, target) {
+  const { x, y } = target.pose;
+  const { pose: platePose } = LAYOUT.plate;
+  return piece.value === 'plate'
+    ? { x: x + 58 * Math.sign(platePose.x - x), y: Math.max(y, 62) }
+    : getAskewPose(piece, target);
+}
 
 function Thumbnail() {
   return (
@@ -48,6 +58,7 @@ export const definition = {
         </>
       ),
       supplyArea,
+      getMismatchPose,
       pieces: ITEMS.map(item => {
         const { outline, ...appearance } = tableware[item];
         return {

@@ -1,3 +1,4 @@
+import { G } from 'react-native-svg';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { createArea, splitArea } from '../drag';
@@ -41,6 +42,14 @@ const supplyArea = createArea(6, 262, 308, 136);
 // Reversed, so that the trays read hundreds, tens, ones like a written number.
 const trayAreas = splitArea(createArea(4, 2, 312, 254), 3).reverse();
 
+function getCells(trayArea) {
+  return splitArea(
+    { ...trayArea, y: 147, height: 195 },
+    PIECES_PER_CATEGORY,
+    1,
+  ).map(cell => ({ ...cell, rotation: 90, scale: 0.96 }));
+}
+
 function CategoryTray({ category, area }) {
   return (
     <>
@@ -49,6 +58,11 @@ function CategoryTray({ category, area }) {
         area={{ x: area.x, y: 145, width: 87, height: 202 }}
         color={feltColors.forest}
       />
+      <G opacity={0.28}>
+        <Positioned {...getCells(area)[0]}>
+          <GoldenBeads {...category.grid} />
+        </Positioned>
+      </G>
       <Positioned x={area.x} y={24}>
         <Card width={72} height={34}>
           <Numeral
@@ -123,11 +137,7 @@ export const definition = {
         value,
         label: strings.materials.number(value),
         area: trayAreas[index],
-        cells: splitArea(
-          { ...trayAreas[index], y: 147, height: 195 },
-          PIECES_PER_CATEGORY,
-          1,
-        ).map(cell => ({ ...cell, rotation: 90, scale: 0.96 })),
+        cells: getCells(trayAreas[index]),
       })),
     },
   ],

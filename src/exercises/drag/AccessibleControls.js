@@ -48,7 +48,7 @@ export function AccessibleControls({ board }) {
               ? strings.materials.placedPiece(piece.label, target.label)
               : piece.label
           }
-          isSelected={piece.id === state.selectedPieceId}
+          aria-selected={piece.id === state.selectedPieceId}
           onActivate={() => {
             holdPiece(piece.id);
             handleTap(piece.id, undefined);

@@ -15,7 +15,9 @@ import { toRectProps } from './geometry';
 
 /** Space in stage units around a piece for strokes and edges that exceed its size. */
 const PADDING = 8;
-const LIFTED_SCALE = 1.08;
+/** A lifted piece grows by this many units, so small pieces show around the finger. */
+const LIFT_GROWTH = 16;
+const MAX_LIFTED_SCALE = 1.4;
 const FOLLOW_SPRING = { mass: 0.25, stiffness: 1600, damping: 40 };
 const SETTLE_SPRING = { mass: 1, stiffness: 240, damping: 26 };
 const WOBBLE_SPRING = { mass: 1, stiffness: 420, damping: 9 };
@@ -95,6 +97,10 @@ export const DraggablePiece = memo(function DraggablePiece({
 }) {
   const stageScale = useStageScale();
   const { id: pieceId, heldRotation = rotation } = piece;
+  const liftedScale = Math.min(
+    MAX_LIFTED_SCALE,
+    1 + LIFT_GROWTH / Math.max(piece.width, piece.height),
+  );
   const ownDrag = useDerivedValue(() =>
     drag.value?.pieceId === pieceId && drag.value.isMovable ? drag.value : null,
   );
@@ -124,7 +130,7 @@ export const DraggablePiece = memo(function DraggablePiece({
         { rotate: withSpring(`${angle}deg`, SETTLE_SPRING) },
         {
           scale: withSpring(
-            isLifted.value ? LIFTED_SCALE : scale,
+            isLifted.value ? liftedScale : scale,
             SETTLE_SPRING,
           ),
         },

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useSounds, woodTapSound } from '../sounds';
 
-export const SOUND_INTERVAL_MS = 650;
+const SOUND_INTERVAL_MS = 650;
 
 /** `playCounts` holds, by piece id, how often the piece has sounded. */
 export function usePieceSounds(part) {

@@ -8,7 +8,7 @@ export {
   returnPiece,
 } from '../../drag/placements';
 
-function getAskewPose(piece, { pose }) {
+export function getAskewPose(piece, { pose }) {
   return { x: pose.x + 7, y: pose.y - 7, rotation: (pose.rotation ?? 0) + 16 };
 }
 

@@ -4,14 +4,21 @@ import * as sortState from './sortState';
 
 export function SortEngine({ part, onComplete }) {
   const board = useDragBoard(sortState, part, onComplete);
+  const emptyCells = part.targets
+    .flatMap(target => target.cells)
+    .filter(
+      ({ x, y }) =>
+        !board.pieceViews.some(({ pose }) => pose.x === x && pose.y === y),
+    );
   return (
     <DragSurface board={board}>
       {!part.hidesEmptySlots &&
-        part.targets
-          .flatMap(target => target.cells)
-          .map((cell, index) => (
-            <EmptySlot key={index} area={getBounds(part.pieces[0], cell)} />
-          ))}
+        emptyCells.map(cell => (
+          <EmptySlot
+            key={`${cell.x},${cell.y}`}
+            area={getBounds(part.pieces[0], cell)}
+          />
+        ))}
     </DragSurface>
   );
 }
