@@ -29,6 +29,7 @@ export function ExercisesScreen({ navigation }) {
 
   return (
     <Screen
+      isWide
       isScrollable={false}
       header={<ScreenHeader title={strings.exercises.title} />}
     >

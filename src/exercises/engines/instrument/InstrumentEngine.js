@@ -29,7 +29,7 @@ export function InstrumentEngine({ part }) {
   const playBeat = keyIndex => {
     playSound(keys[keyIndex].sound);
     if (recordsRhythm) {
-      const beat = { keyIndex, time: performance.now() };
+      const beat = { keyIndex, time: Date.now() };
       setTurns(currentTurns => recordBeat(currentTurns, beat));
     }
   };

@@ -201,10 +201,12 @@ export function advancePour(setup, state, seconds) {
     y: easeToward(state.spout.y, target.y, MOVE_SPEED, seconds),
   };
 
+  // A started stream continues while the tilt catches up with the falling level.
   const isPouring =
     isAimed &&
-    tilt >= pouringTilt &&
-    Math.abs(spout.x - target.x) < SPOUT_TOLERANCE;
+    pitcherVolume > 0 &&
+    (state.streamIndex === aimedIndex ||
+      (tilt >= pouringTilt && Math.abs(spout.x - target.x) < SPOUT_TOLERANCE));
   const rate =
     setup.gentleRate + steepness * (setup.steepRate - setup.gentleRate);
   const volume = isPouring
@@ -218,7 +220,7 @@ export function advancePour(setup, state, seconds) {
     ...drainPitcher(state, volume),
     spout,
     tilt,
-    streamIndex: volume > 0 ? aimedIndex : -1,
+    streamIndex: isPouring ? aimedIndex : -1,
   };
 
   if (setup.funnel) {

@@ -83,7 +83,7 @@ export function createInsetMaterial(color, previousLayers) {
 
   function Tool() {
     return (
-      <G transform="rotate(24)">
+      <G transform="rotate(62)">
         <Path d="M0 0L-9-24H9z" fill={palette.wood.base} />
         <Path d="M0 1L-4-10H4z" fill={color.shade} />
         <Rect x={-9} y={-80} width={18} height={57} rx={3} fill={color.base} />

@@ -1,2 +1,3 @@
 export * from './animals';
+export * from './mammals';
 export * from './objects';
