@@ -17,6 +17,7 @@ from littleshelf.exports.router import router as exports_router
 from littleshelf.families.router import router as families_router
 from littleshelf.growth.router import router as growth_router
 from littleshelf.inbox.router import router as inbox_router
+from littleshelf.log_redaction import install_log_redaction
 from littleshelf.mail.router import router as mail_router
 from littleshelf.observations.router import router as observations_router
 from littleshelf.photos.router import router as photos_router
@@ -60,6 +61,7 @@ ROUTERS = [
 
 def create_app(settings: Settings, services: Services) -> FastAPI:
     """Create the API. Raises `ContentError` if a content file is malformed."""
+    install_log_redaction()
     app = create_unconfigured_app()
     app.state.runtime = create_runtime(settings, services, load_catalog(settings.content_directory))
     app.state.change_listener = ChangeListener(settings.database_url)

@@ -15,7 +15,8 @@ class DatabaseSettings(BaseSettings):
     )
 
     database_url: str = Field(validation_alias="DATABASE_URL", repr=False)
-    database_pool_size: int = Field(default=10, ge=3)
+    # An export holds three connections, and the short job that runs beside it two.
+    database_pool_size: int = Field(default=10, ge=5)
 
 
 class Settings(DatabaseSettings):

@@ -5,6 +5,7 @@ drain it.
 """
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
@@ -16,6 +17,7 @@ from littleshelf.billing import tasks as billing_tasks
 from littleshelf.catalog.loader import load_catalog
 from littleshelf.exports import tasks as export_tasks
 from littleshelf.idempotency import tasks as idempotency_tasks
+from littleshelf.log_redaction import install_log_redaction
 from littleshelf.mail import tasks as mail_tasks
 from littleshelf.outbox.runner import JobHandler, run_due_jobs
 from littleshelf.push import tasks as push_tasks
@@ -26,23 +28,32 @@ from littleshelf.storage import tasks as storage_tasks
 
 PeriodicTask = Callable[[Runtime], Awaitable[None]]
 
-JOB_HANDLERS: dict[str, JobHandler] = {
+SHORT_JOB_HANDLERS: dict[str, JobHandler] = {
     **apple_tasks.JOB_HANDLERS,
     **billing_tasks.JOB_HANDLERS,
     **mail_tasks.JOB_HANDLERS,
     **push_tasks.JOB_HANDLERS,
     **reminder_tasks.JOB_HANDLERS,
-    **export_tasks.JOB_HANDLERS,
     **storage_tasks.JOB_HANDLERS,
 }
+OUTBOX_POLL_INTERVAL = timedelta(seconds=2)
+
+logger = logging.getLogger(__name__)
 
 
 async def drain_outbox(runtime: Runtime) -> None:
-    await run_due_jobs(runtime, JOB_HANDLERS)
+    """Run every due job. An export can take minutes, so short jobs keep running beside it."""
+    async with asyncio.TaskGroup() as tasks:
+        exports = tasks.create_task(run_due_jobs(runtime, export_tasks.JOB_HANDLERS))
+        while True:
+            finished, _ = await asyncio.wait([exports], timeout=OUTBOX_POLL_INTERVAL.seconds)
+            await run_due_jobs(runtime, SHORT_JOB_HANDLERS)
+            if finished:
+                return
 
 
 PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
-    drain_outbox: timedelta(seconds=2),
+    drain_outbox: OUTBOX_POLL_INTERVAL,
     reminder_tasks.enqueue_due_reminders: timedelta(seconds=20),
     billing_tasks.enqueue_due_verifications: timedelta(seconds=30),
     mail_tasks.enqueue_due_weekly_emails: timedelta(minutes=1),
@@ -53,6 +64,7 @@ PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
 
 
 def create_celery_app(settings: Settings, services: Services) -> Celery:
+    install_log_redaction()
     catalog = load_catalog(settings.content_directory)
     celery_app = Celery("littleshelf", broker=settings.broker_url)
     celery_app.conf.update(
@@ -64,6 +76,9 @@ def create_celery_app(settings: Settings, services: Services) -> Celery:
         runtime = create_runtime(settings, services, catalog)
         try:
             await task(runtime)
+        except Exception:
+            # Celery's own report would quote the exception's message.
+            logger.exception("Task %s failed", task.__name__)
         finally:
             await runtime.database.close()
 

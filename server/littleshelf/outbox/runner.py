@@ -2,7 +2,7 @@ import logging
 from collections.abc import Awaitable, Callable, Mapping
 from datetime import timedelta
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from littleshelf.outbox.models import OutboxJob
 from littleshelf.outbox.service import JobPayload
@@ -14,7 +14,7 @@ JobHandler = Callable[[Runtime, JobPayload], Awaitable[None]]
 
 CLAIM_DUE_JOB = (
     select(OutboxJob)
-    .where(OutboxJob.run_at <= func.now())
+    .where(OutboxJob.run_at <= func.now(), OutboxJob.name.in_(bindparam("names")))
     .order_by(OutboxJob.run_at)
     .limit(1)
     .with_for_update(skip_locked=True)
@@ -24,14 +24,14 @@ logger = logging.getLogger(__name__)
 
 
 async def run_due_jobs(runtime: Runtime, handlers: Mapping[str, JobHandler]) -> None:
-    """Run jobs until none is due. A failed job is rescheduled with exponential backoff.
+    """Run the jobs named in `handlers` until none is due. A failed job is retried with backoff.
 
     The job's row stays locked while its handler runs: other workers skip it, and it becomes
     available again as soon as a crashed worker's connection closes.
     """
     while True:
         async with runtime.database.begin() as session:
-            job = await session.scalar(CLAIM_DUE_JOB)
+            job = await session.scalar(CLAIM_DUE_JOB, {"names": list(handlers)})
             if job is None:
                 return
             try:
