@@ -16,7 +16,11 @@ from tests.support.families import create_family
 from tests.support.local_provider import LocalProvider
 from tests.support.servers import serve_app
 
-pytest_plugins = ["tests.support.release_fixtures", "tests.support.storage_fixtures"]
+pytest_plugins = [
+    "tests.support.release_fixtures",
+    "tests.support.route_fixtures",
+    "tests.support.storage_fixtures",
+]
 
 FIXTURE_CONTENT_DIRECTORY = Path(__file__).parent / "support" / "content"
 

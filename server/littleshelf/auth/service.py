@@ -32,7 +32,10 @@ async def sign_in(
     async with runtime.database.begin() as session:
         await consume_nonce(session, identity=identity)
         user_id = await upsert_user(
-            session, identity=identity, display_name=credentials.display_name
+            session,
+            identity=identity,
+            display_name=credentials.display_name,
+            settings=runtime.settings,
         )
         if provider == "apple" and credentials.authorization_code:
             await enqueue_code_exchange(
@@ -65,11 +68,12 @@ async def consume_nonce(session: AsyncSession, *, identity: Identity) -> None:
 
 
 async def upsert_user(
-    session: AsyncSession, *, identity: Identity, display_name: str | None
+    session: AsyncSession, *, identity: Identity, display_name: str | None, settings: Settings
 ) -> UUID:
     """Return the id of the account of `identity`. An existing account keeps its display name."""
     provider_name = (identity.name or DEFAULT_DISPLAY_NAME)[:MAX_DISPLAY_NAME_LENGTH]
     statement = insert(User).values(
+        id=derive_user_id(identity, settings),
         auth_provider=identity.provider,
         subject=identity.subject,
         display_name=display_name or provider_name,
@@ -82,6 +86,12 @@ async def upsert_user(
         ).returning(User.id)
     )
     return result.scalar_one()
+
+
+def derive_user_id(identity: Identity, settings: Settings) -> UUID:
+    """Give an account that a restore erased its former id, under which phones keep its notes."""
+    digest = settings.derive_key(f"user-id:{identity.provider}:{identity.subject}")
+    return UUID(bytes=digest[:16], version=4)
 
 
 async def refresh_session(context: UserContext, *, settings: Settings) -> str:

@@ -55,6 +55,10 @@ class SyncResponse(Schema):
     remaining_count: int = Field(description="An estimate; 0 exactly when hasMore is false.")
 
 
+class EpochStatus(Schema):
+    is_current: bool = Field(description="False if the cursor predates a database restore.")
+
+
 class AuthenticationMessage(RequestSchema):
     """The first message that a client sends on the WebSocket."""
 

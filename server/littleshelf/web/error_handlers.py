@@ -1,4 +1,4 @@
-"""Turns every expected failure into the `{code, message}` response."""
+"""Turns every failure into the `{code, message}` response."""
 
 import logging
 from collections.abc import Mapping
@@ -58,6 +58,11 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(request: Request, error: Exception) -> Response:
         logger.warning("Database operation failed: %s", error)
         return await handle_api_error(request, ServiceUnavailableError("The database"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> Response:
+        # The code tells the app that this request failed, whereas a proxy's 5xx is an outage.
+        return build_error_response(500, "internal_error", "The request raised an unexpected error")
 
     @app.exception_handler(ReplayedRequestError)
     async def handle_replayed_request(_request: Request, _error: Exception) -> Response:

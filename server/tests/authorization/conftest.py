@@ -4,8 +4,7 @@ import pytest
 from littleshelf.mail.unsubscribe import build_unsubscribe_url
 from tests.support import bodies
 from tests.support.billing import set_store_expiry
-from tests.support.callers import parse_json
-from tests.support.photos import create_image_bytes, upload_photo
+from tests.support.photos import create_image_bytes
 
 PHOTO = create_image_bytes((8, 8))
 
@@ -27,22 +26,6 @@ async def callers(client, family, other_family, owner, member, removable_member)
         "removed_member": removed_member,
         "member": member,
         "owner": owner,
-    }
-
-
-@pytest.fixture
-async def ids_by_collection(family, owner, member):
-    """The `{id}` of each route, by the first segment of its path."""
-    observation = await family.create_observation()
-    parse_json(await upload_photo(owner, observation, PHOTO))
-    return {
-        "families": family.id,
-        "children": family.child_id,
-        "observations": observation["id"],
-        "growth-records": (await family.create_growth_record())["id"],
-        "schedule-entries": (await family.create_schedule_entry())["id"],
-        "inbox-items": (await owner.list_records("inboxItem"))[0]["id"],
-        "exports": parse_json(await owner.post("/exports"))["id"],
     }
 
 
@@ -78,6 +61,7 @@ async def options_by_route(settings, identity_provider, family, owner, member):
         **{route: {"json": body} for route, body in json_bodies.items()},
         "POST /auth/{provider}/callback": {"data": {"error": "access_denied"}},
         "POST /observations/{id}/photo": {"files": {"file": ("photo.jpg", PHOTO, "image/jpeg")}},
+        "GET /sync/epoch": {"params": {"cursor": (await owner.pull_page())["cursor"]}},
         "GET /mail/unsubscribe": {"params": unsubscribe_query},
         "POST /mail/unsubscribe": {"params": unsubscribe_query},
     }

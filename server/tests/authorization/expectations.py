@@ -31,6 +31,7 @@ RECIPIENT = MEMBERS._replace(member=FORBIDDEN)
 
 EXPECTED_OUTCOMES = {
     "GET /health": ANYONE,
+    "GET /sync/epoch": ANYONE,
     "POST /auth/apple": ANYONE,
     "POST /auth/google": ANYONE,
     "POST /auth/{provider}/authorization-url": ANYONE,
@@ -57,6 +58,7 @@ EXPECTED_OUTCOMES = {
     "PATCH /children/{id}": MEMBERS,
     "DELETE /children/{id}": OWNER,
     "PUT /children/{id}/readiness/{activityId}": MEMBERS,
+    "DELETE /children/{id}/readiness/{activityId}": MEMBERS,
     "PUT /children/{id}/reflections/{weekStart}": MEMBERS,
     "PUT /children/{id}/shelf-items/{activityId}": MEMBERS,
     "DELETE /children/{id}/shelf-items/{activityId}": MEMBERS,
