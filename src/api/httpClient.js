@@ -28,6 +28,8 @@ export function createHttpClient({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
     adapter,
+    // The API reads a list as a repeated name, without brackets.
+    paramsSerializer: { indexes: null },
   });
 
   httpClient.interceptors.request.use(config => {

@@ -52,7 +52,7 @@ export const listReflectionSaves = (operations, { childId, weekStart }) =>
   );
 
 export const getOperationText = ({ payload }) =>
-  payload.note ?? payload.text ?? payload.title ?? null;
+  payload.note ?? payload.text ?? payload.title ?? payload.name ?? null;
 
 /** Returns the distinct texts that exist only on this phone. */
 export function listUnsentTexts(operations, drafts) {

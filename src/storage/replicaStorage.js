@@ -50,6 +50,9 @@ export function createReplicaStorage(jsonStorage) {
   return {
     getCursor: () => manifest.cursor,
 
+    readStoredCursor: async () =>
+      (await jsonStorage.readRow(MANIFEST_KEY))?.cursor ?? null,
+
     hasUnreadRecords: () => unreadChunks.length > 0,
 
     /** Reads what Today needs. `isComplete` is false until a pull has reached its last page. */

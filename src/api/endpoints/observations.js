@@ -13,18 +13,22 @@ export const createObservationEndpoints = http => ({
   deleteObservation: ({ id }, options) =>
     http.delete(`/observations/${id}`, options),
   /** @returns {Promise<Schema.ObservationRead>} */
-  uploadPhoto({ id, file }, options) {
+  uploadPhoto({ id, file, supersededKeys }, options) {
     const form = new FormData();
     form.append('file', file);
     return http
       .post(`/observations/${id}/photo`, form, {
         ...options,
+        params: { supersededKeys },
         timeout: UPLOAD_TIMEOUT_MS,
       })
       .then(getBody);
   },
   /** @type {(id: string) => Promise<Schema.PhotoUrls>} */
   getPhotoUrls: id => http.get(`/observations/${id}/photo`).then(getBody),
-  deletePhoto: ({ id }, options) =>
-    http.delete(`/observations/${id}/photo`, options),
+  deletePhoto: ({ id, supersededKeys }, options) =>
+    http.delete(`/observations/${id}/photo`, {
+      ...options,
+      params: { supersededKeys },
+    }),
 });

@@ -58,20 +58,29 @@ export function createPhotoService(services) {
     return downloadsByFileName.get(fileName) ?? cachedUri;
   }
 
+  async function importPhoto(uri, userId) {
+    const fileName = getPendingFileName(userId, generateId());
+    try {
+      await photoFiles.importFile(uri, fileName);
+    } catch (cause) {
+      throw new AppError('storage_error', `Import of ${fileName} failed.`, {
+        cause,
+      });
+    }
+    return fileName;
+  }
+
   return {
     deleteFiles,
+    importPhoto,
     uploadPhotos: signal => uploadPhotos(services, signal),
 
-    async importPhoto(uri, userId) {
-      const fileName = getPendingFileName(userId, generateId());
-      try {
-        await photoFiles.importFile(uri, fileName);
-      } catch (cause) {
-        throw new AppError('storage_error', `Import of ${fileName} failed.`, {
-          cause,
-        });
-      }
-      return fileName;
+    /** Imports the largest cached copy of `photoRef`. Resolves with null if there is none. */
+    async importCachedPhoto(photoRef, userId) {
+      const uri =
+        (await photoFiles.getUri(getCachedFileName(photoRef, 'full'))) ??
+        (await photoFiles.getUri(getCachedFileName(photoRef, 'thumbnail')));
+      return uri && importPhoto(uri, userId);
     },
 
     /** When the download fails, a cached copy of the other size is used instead. */

@@ -49,7 +49,7 @@ function waitForDelay(delayMs, signal) {
 
 /** Sends the file. The request is aborted when `signal` is, or when the upload leaves the queue. */
 async function sendPhoto({ api, photoFiles, store }, upload, signal) {
-  const { id, photoFileName } = upload.payload;
+  const { id, photoFileName, supersededKeys } = upload.payload;
   const abortController = new AbortController();
   const abortRequest = () => abortController.abort();
   signal.addEventListener('abort', abortRequest);
@@ -69,7 +69,11 @@ async function sendPhoto({ api, photoFiles, store }, upload, signal) {
   try {
     reportProgress({});
     return await api.uploadPhoto(
-      { id, file: await photoFiles.getUploadPart(photoFileName) },
+      {
+        id,
+        supersededKeys,
+        file: await photoFiles.getUploadPart(photoFileName),
+      },
       {
         idempotencyKey: upload.id,
         signal: abortController.signal,

@@ -16,6 +16,7 @@ import {
   deleteUserData,
   openUserData,
 } from './localData';
+import { mayPredateRestore } from './restoreDetection';
 
 /** Owns the session token, and every transition between users and between families. */
 export function createSessionService(services) {
@@ -66,13 +67,20 @@ export function createSessionService(services) {
     }
   }
 
-  /** An expired session keeps the user's queue, drafts and pending photos for their return. */
+  /**
+   * An expired session keeps the user's queue, drafts and pending photos for their
+   * return. After a restore it also keeps the replica, to compare it with the server then.
+   */
   async function endSession({ isExpired }) {
     const { user } = session;
     await closeUserData(services, closeSession({ isExpired }));
     session = null;
     try {
-      await (isExpired ? deleteCachedData : deleteUserData)(services, user);
+      if (!isExpired) {
+        await deleteUserData(services, user);
+      } else if (!(await mayPredateRestore(services, user))) {
+        await deleteCachedData(services, user);
+      }
     } finally {
       await storage.removeSession();
     }

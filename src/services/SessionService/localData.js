@@ -1,3 +1,4 @@
+import { selectDrafts, selectOperations } from '../../state';
 import { listUnsentTexts } from '../../state/operations';
 import { loadDrafts } from '../../state/slices/draftsSlice';
 import { loadOperations } from '../../state/slices/queueSlice';
@@ -6,6 +7,7 @@ import {
   setRemovalNotice,
   setUser,
 } from '../../state/slices/sessionSlice';
+import { mayPredateRestore, readOwnNoteTexts } from './restoreDetection';
 
 const readUnsentChanges = (storage, user) =>
   Promise.all([
@@ -34,7 +36,8 @@ export async function deleteUserData(services, user) {
 
 /**
  * Replaces the data of each family that the user no longer belongs to with a notice
- * that holds their unsent text. Returns the notice, or null if there is none.
+ * that holds their unsent text and, after a restore, their notes. Returns the notice,
+ * or null if there is none.
  */
 async function removeFormerFamilies(services, user, familyName) {
   const { storage } = services;
@@ -48,6 +51,9 @@ async function removeFormerFamilies(services, user, familyName) {
     const texts = listUnsentTexts(
       ...(await readUnsentChanges(storage, formerMember)),
     );
+    if (await mayPredateRestore(services, formerMember)) {
+      texts.push(...(await readOwnNoteTexts(services, formerMember)));
+    }
     notice = {
       familyName,
       unsentTexts: Array.from(
@@ -96,8 +102,8 @@ export async function openUserData(
   store.dispatch(setPhase('ready'));
 
   const photoOwners = [
-    ...operations.map(operation => operation.payload),
-    ...Object.values(drafts),
+    ...selectOperations(store.getState()).map(operation => operation.payload),
+    ...Object.values(selectDrafts(store.getState())),
   ];
   // A failed cleanup is repeated at the next launch.
   await photos

@@ -3,6 +3,7 @@ import { AppError } from '../../domain';
 import { selectOperations, selectUser, selectUserId } from '../../state';
 import { isAcknowledged, requeueOperation } from '../../state/operations';
 import { changeQueue } from '../../state/thunks/changeQueue';
+import { listLostChanges } from './lostChanges';
 
 const getChangeKey = ({ entityType, entityId }) => `${entityType}:${entityId}`;
 
@@ -23,53 +24,48 @@ function listMissingRecords(replica, serverChanges) {
   ).filter(change => !serverKeys.has(getChangeKey(change)));
 }
 
-/** Resends what the restore may have undone, and lists the user's lost notes as "Not saved". */
-function planRecovery(state, missingRecords) {
-  const operations = selectOperations(state);
-  const queuedIds = new Set(
-    operations
-      .filter(
-        ({ type }) =>
-          type === 'createObservation' || type === 'deleteObservation',
-      )
-      .map(({ payload }) => payload.id),
-  );
-  const added = missingRecords
-    .filter(
-      ({ entityType, record }) =>
-        entityType === 'observation' &&
-        record.authorId === selectUserId(state) &&
-        !queuedIds.has(record.id),
-    )
-    .map(
-      ({
-        record: { id, childId, note, activityId, observedAt, utcOffsetMinutes },
-      }) => ({
-        type: 'createObservation',
-        payload: {
-          id,
-          childId,
-          note,
-          activityId,
-          observedAt,
-          utcOffsetMinutes,
-          photoState: 'none',
-        },
-        status: 'rejected',
-        errorCode: 'missing_after_restore',
-      }),
-    );
+/**
+ * Resends the acknowledged operations, which the restore may have undone. Edits get new
+ * idempotency keys: one acknowledged after the restore would otherwise be skipped as a
+ * replay, and leave an earlier edit in effect.
+ */
+function planResending(state) {
+  const acknowledged = selectOperations(state).filter(isAcknowledged);
+  const isEdit = ({ type }) => type.startsWith('update');
+  const edits = acknowledged.filter(isEdit);
   return {
-    added,
-    updated: operations.filter(isAcknowledged).map(requeueOperation),
+    added: edits.map(({ type, payload, context, sequence }) => ({
+      type,
+      payload,
+      context,
+      sequence,
+    })),
+    updated: acknowledged
+      .filter(operation => !isEdit(operation))
+      .map(requeueOperation),
+    removed: edits,
   };
+}
+
+async function offerLostChanges({ photos, store }, serverChanges) {
+  const state = store.getState();
+  const userId = selectUserId(state);
+  const added = await listLostChanges({
+    replica: state.replica,
+    serverChanges,
+    operations: selectOperations(state),
+    userId,
+    copyPhoto: photoRef => photos.importCachedPhoto(photoRef, userId),
+  });
+  await store.dispatch(changeQueue(() => ({ added })));
 }
 
 /**
  * Handles `cursor_expired`. Returns one page that turns the replica into the server's
  * state. The replica is untouched until then, so an interruption only repeats the work.
  */
-export async function fetchReplacementPage({ api, session, store }, signal) {
+export async function fetchReplacementPage(services, signal) {
+  const { api, session, store } = services;
   const { familyId } = await api.getUser();
   if (familyId !== selectUser(store.getState()).familyId) {
     // Not awaited: a change of family waits for this loop to stop.
@@ -84,9 +80,8 @@ export async function fetchReplacementPage({ api, session, store }, signal) {
     store.getState().replica,
     page.changes,
   );
-  await store.dispatch(
-    changeQueue(state => planRecovery(state, missingRecords)),
-  );
+  await store.dispatch(changeQueue(planResending));
+  await offerLostChanges(services, page.changes);
   const deletions = missingRecords.map(change => ({ ...change, record: null }));
   return { ...page, changes: [...page.changes, ...deletions] };
 }

@@ -3,6 +3,7 @@ import {
   createObservationsSelector,
   selectNotSavedItems,
   synchronize,
+  updateObservation,
 } from '../../state';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { CHILD_ID, buildObservation } from '../../testing/records';
@@ -52,5 +53,18 @@ describe('after the server is restored from a backup', () => {
     restoreRoute();
     await restoreBackup(runtime, [id]);
     expect(runtime.server.listRecords('observation')).toMatchObject([{ id }]);
+  });
+
+  it('resends an acknowledged edit with a new Idempotency-Key', async () => {
+    const { dispatch, server } = await createTestRuntime({
+      records: { observation: [OWN_NOTE] },
+    });
+    server.rotateEpoch();
+    await dispatch(updateObservation(OWN_NOTE.id, { note: 'Edited' }));
+    await dispatch(synchronize());
+    const keys = server
+      .listRequests('PATCH /observations/:id')
+      .map(({ headers }) => headers['Idempotency-Key']);
+    expect(new Set(keys).size).toBe(2);
   });
 });

@@ -1,4 +1,5 @@
 import { isFinalRejection } from '../../api';
+import { MAX_INTERNAL_ERROR_COUNT } from '../../config/constants';
 import { selectOperations } from '../../state';
 import {
   isPending,
@@ -45,6 +46,28 @@ function planRejection(state, operation, error) {
       };
 }
 
+/** Rejects with `error` if the queue must wait for `operation`. */
+async function handleFailure(store, operation, error) {
+  // A write that always raises on the server must not block those behind it.
+  const isInternalError = error.code === 'internal_error';
+  const failureCount = (operation.failureCount ?? 0) + 1;
+  if (
+    isFinalRejection(error) ||
+    (isInternalError && failureCount >= MAX_INTERNAL_ERROR_COUNT)
+  ) {
+    await store.dispatch(
+      changeQueue(state => planRejection(state, operation, error)),
+    );
+    return;
+  }
+  if (isInternalError) {
+    await store.dispatch(
+      changeQueue(() => ({ updated: [{ ...operation, failureCount }] })),
+    );
+  }
+  throw error;
+}
+
 /** Sends pending operations singly and in order. Rejects at the first retryable error. */
 export async function sendQueue({ api, store }, signal) {
   while (selectNextOperation(store.getState())) {
@@ -64,12 +87,7 @@ export async function sendQueue({ api, store }, signal) {
         changeQueue(state => planAcknowledgement(state, operation)),
       );
     } catch (error) {
-      if (!isFinalRejection(error)) {
-        throw error;
-      }
-      await store.dispatch(
-        changeQueue(state => planRejection(state, operation, error)),
-      );
+      await handleFailure(store, operation, error);
     }
   }
 }

@@ -8,6 +8,7 @@ import { isAcknowledged } from '../../state/operations';
 import { updateReplica } from '../../state/slices/replicaSlice';
 import { updateSyncStatus } from '../../state/slices/syncSlice';
 import { changeQueue } from '../../state/thunks/changeQueue';
+import { listRecoveredChanges } from './lostChanges';
 import { fetchReplacementPage } from './resynchronize';
 import { selectNextOperation, sendQueue } from './sendQueue';
 
@@ -64,6 +65,11 @@ async function storePage({ photos, store }, replica, page) {
   if (changes.length > 0) {
     store.dispatch(updateReplica(changes));
   }
+  await store.dispatch(
+    changeQueue(state => ({
+      removed: listRecoveredChanges(selectOperations(state), changes),
+    })),
+  );
   await replica.writeCursor(page);
   const firstSyncProgress = getFirstSyncProgress(
     selectFirstSyncProgress(store.getState()),

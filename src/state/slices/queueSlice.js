@@ -14,7 +14,8 @@ import { resetOnFamilyClose } from './sessionSlice';
  * @property {'queued' | 'sent' | 'acknowledged' | 'rejected'} status With 'sent',
  *   the outcome is unknown: the server may have applied it.
  * @property {string} [errorCode] Set with the status 'rejected'.
- * @property {number} [failureCount] Failed photo uploads while connected.
+ * @property {number} [failureCount] Failed photo uploads while connected, or
+ *   `internal_error` responses to any other operation.
  */
 
 export const queueAdapter = createEntityAdapter({

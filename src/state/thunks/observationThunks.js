@@ -16,6 +16,9 @@ import {
 } from './changeQueue';
 import { clearDraft } from './draftThunks';
 
+// The API's limit. Any earlier upload has long finished.
+const MAX_SUPERSEDED_KEY_COUNT = 20;
+
 function getTimeFields(instant) {
   const date = new Date(instant);
   return {
@@ -144,8 +147,18 @@ const supersedeUpload = (type, payload) =>
     ) {
       return {};
     }
+    // Aborting a request does not stop the server, so it is told which uploads to refuse.
+    const supersededKeys = unsentUploads
+      .flatMap(upload => [...(upload.payload.supersededKeys ?? []), upload.id])
+      .slice(-MAX_SUPERSEDED_KEY_COUNT);
     return {
-      added: [{ type, payload, context: getContext(observation) }],
+      added: [
+        {
+          type,
+          payload: { ...payload, supersededKeys },
+          context: getContext(observation),
+        },
+      ],
       removed: unsentUploads,
     };
   });

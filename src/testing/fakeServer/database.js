@@ -39,6 +39,8 @@ export function createDatabase(onChange) {
       epoch += 1;
     },
 
+    isCurrentEpoch: cursor => JSON.parse(cursor)[0] === epoch,
+
     getPage(cursor, pageSize) {
       const [cursorEpoch, cursorRevision] = cursor
         ? JSON.parse(cursor)

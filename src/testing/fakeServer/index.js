@@ -5,7 +5,7 @@ import { RouteError } from './RouteError';
 import { createRoutes } from './routes';
 
 const PATHS_WITHOUT_MEMBERSHIP =
-  /^\/(auth\/.*|me|families|families\/join|catalog|guides)$/;
+  /^\/(auth\/.*|me|families|families\/join|catalog|guides|sync\/epoch)$/;
 
 /** Returns the path parameters if `request` matches a route such as 'GET /exports/:id'. */
 function matchRoute(route, { method, path }) {

@@ -133,6 +133,10 @@ function createRecordRoutes(database, server) {
       }),
     'PUT /children/:childId/readiness/:activityId': ({ params, body }) =>
       upsertRecord('readinessMark', buildReadinessMark, params, body),
+    'DELETE /children/:childId/readiness/:activityId': ({ params }) =>
+      database
+        .listRecords('readinessMark', params)
+        .forEach(mark => database.deleteRecord('readinessMark', mark.id)),
     'PUT /children/:childId/reflections/:weekStart': ({ params, body }) => {
       if (
         (database.findRecord('weeklyReflection', params)?.version ?? 0) !==
@@ -199,6 +203,9 @@ export const createRoutes = (
   ...createAccountRoutes(database, server),
   ...createRecordRoutes(database, server),
   'GET /sync': ({ query }) => database.getPage(query.cursor, server.pageSize),
+  'GET /sync/epoch': ({ query }) => ({
+    isCurrent: database.isCurrentEpoch(query.cursor),
+  }),
   'GET /catalog': () => ({
     activities: activities.map(activity =>
       activity.isFree || database.findRecord('family')?.plusActive

@@ -21,7 +21,7 @@ export const errors = {
   invalid_photo: 'This photo couldn’t be read. Try another one.',
   invalid_session: 'Please sign in again to continue.',
   missing_after_restore:
-    'Our server had to restore a backup that lacks this note. Send it again to keep it.',
+    'Our server had to restore a backup that lacks this. Send it again to keep it.',
   network_error: 'This needs a connection. Try again when you’re online.',
   not_a_member: 'You’re no longer a member of this family.',
   owner_required: 'Only the family’s owner can do this.',

@@ -3,6 +3,7 @@ export const notSaved = {
   description:
     'These changes are on this phone only. Your family can’t see them.',
   operations: {
+    createChild: 'A child’s profile',
     createObservation: 'A new note',
     updateObservation: 'An edit to a note',
     deleteObservation: 'Deleting a note',
@@ -12,6 +13,7 @@ export const notSaved = {
     deleteShelfItem: 'Taking an activity off the shelf',
     reorderShelf: 'The order of the shelf',
     setReadiness: 'A readiness mark',
+    clearReadiness: 'Undoing a readiness mark',
     saveReflection: 'A weekly reflection',
     createGrowthRecord: 'A growth record',
     updateGrowthRecord: 'An edit to a growth record',

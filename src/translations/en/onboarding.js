@@ -41,6 +41,6 @@ export const onboarding = {
       : 'You’re no longer in this family',
   removedMessage:
     'Its records have been cleared from this phone. You can join again with a new code, or start a family of your own.',
-  unsentText: 'Written, but never sent',
+  unsentText: 'Yours to copy and keep',
   continue: 'Continue',
 };
