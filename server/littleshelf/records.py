@@ -1,5 +1,7 @@
 """Lookups and writes that behave the same for every kind of family record."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import TypeVar
 from uuid import UUID
 
@@ -41,13 +43,19 @@ async def insert_record(context: MemberContext, record: RecordT) -> RecordT:
     """Insert `record`, whose id came from the client, into the caller's family."""
     record.family_id = context.family_id
     context.session.add(record)
-    try:
+    with reject_duplicate_id(record.id):
         await context.session.flush()
+    return record
+
+
+@contextmanager
+def reject_duplicate_id(record_id: UUID) -> Iterator[None]:
+    try:
+        yield
     except IntegrityError as error:
         if isinstance(error.orig, UniqueViolation):
-            raise ConflictError("duplicate_id", f"id {record.id} already exists") from error
+            raise ConflictError("duplicate_id", f"id {record_id} already exists") from error
         raise
-    return record
 
 
 def apply_update(record: Model, body: RequestSchema) -> None:

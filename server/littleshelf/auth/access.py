@@ -1,17 +1,21 @@
 """Resolves a session id to a user and their membership. Runs on every request."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, bindparam, select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.auth.context import MemberContext, UserContext
 from littleshelf.auth.models import AuthSession
 from littleshelf.auth.tokens import InvalidSessionError
-from littleshelf.database.sessions import restrict_to_family
+from littleshelf.database.sessions import AnyRow, fetch_row, restrict_to_family
 from littleshelf.errors import ForbiddenError
 from littleshelf.families.models import Family, Member, is_plus_active
+from littleshelf.idempotency.service import (
+    ReplayedRequestError,
+    build_key_insert,
+    record_idempotency_key,
+)
 from littleshelf.rate_limits.service import WRITE_LIMIT
 
 SELECT_SESSION = (
@@ -29,7 +33,10 @@ SELECT_CALLER_AND_LOCK_FAMILY = (
     .join(Family, Family.id == Member.family_id)
     .with_for_update(key_share=True, of=[Family, Member])
 )
-BEGIN_MEMBER_WRITE = WRITE_LIMIT.build_counting_query(SELECT_CALLER_AND_LOCK_FAMILY.cte("caller"))
+LOCKED_CALLER = SELECT_CALLER_AND_LOCK_FAMILY.cte("caller")
+BEGIN_MEMBER_WRITE = WRITE_LIMIT.build_counting_query(LOCKED_CALLER).add_columns(
+    select(build_key_insert(LOCKED_CALLER.c.user_id)).exists().label("is_new_key")
+)
 
 
 class NotAMemberError(ForbiddenError):
@@ -37,31 +44,39 @@ class NotAMemberError(ForbiddenError):
         super().__init__("not_a_member", "The caller is not a member of a family")
 
 
-async def authenticate_user(session: AsyncSession, auth_session_id: UUID) -> UserContext:
-    """Load the caller in one statement."""
-    row = (await session.execute(SELECT_CALLER, {"auth_session_id": auth_session_id})).first()
+async def authenticate_user(
+    session: AsyncSession, auth_session_id: UUID, *, restrict: bool = False
+) -> UserContext:
+    """Load the caller in one statement. `restrict` is passed to `fetch_row`."""
+    parameters = {"auth_session_id": auth_session_id}
+    row = await fetch_row(session, SELECT_CALLER, parameters, restrict=restrict)
     if row is None:
         raise InvalidSessionError
     return build_user_context(session, auth_session_id, row)
 
 
-async def authenticate_writer(session: AsyncSession, auth_session_id: UUID) -> UserContext:
-    """Load the caller, lock their family and count the write, in one statement for a member.
+async def authenticate_writer(
+    session: AsyncSession, auth_session_id: UUID, idempotency_key: str | None, *, restrict: bool
+) -> UserContext:
+    """Load the caller, lock their family, count the write and record `idempotency_key`.
 
-    The lock serializes a family's writes, which keeps change log revisions in commit order and
-    makes checks such as the member limit free of races.
+    For a member this is one statement. The lock serializes a family's writes, which keeps change
+    log revisions in commit order and makes checks such as the member limit free of races.
     """
-    row = (await session.execute(BEGIN_MEMBER_WRITE, {"auth_session_id": auth_session_id})).first()
+    parameters = {"auth_session_id": auth_session_id, "idempotency_key": idempotency_key}
+    row = await fetch_row(session, BEGIN_MEMBER_WRITE, parameters, restrict=restrict)
     if row is None:
         await WRITE_LIMIT.count_request(session, auth_session_id)
-        return await authenticate_user(session, auth_session_id)
+        context = await authenticate_user(session, auth_session_id)
+        await record_idempotency_key(session, user_id=context.user_id, key=idempotency_key)
+        return context
     WRITE_LIMIT.enforce(row.request_count, row.time_remaining)
+    if idempotency_key is not None and not row.is_new_key:
+        raise ReplayedRequestError
     return build_user_context(session, auth_session_id, row)
 
 
-def build_user_context(
-    session: AsyncSession, auth_session_id: UUID, row: Row[*tuple[Any, ...]]
-) -> UserContext:
+def build_user_context(session: AsyncSession, auth_session_id: UUID, row: AnyRow) -> UserContext:
     return UserContext(
         session=session,
         user_id=row.user_id,

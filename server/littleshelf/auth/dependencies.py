@@ -16,8 +16,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from littleshelf.auth.access import authenticate_user, authenticate_writer, restrict_to_membership
 from littleshelf.auth.context import MemberContext, UserContext
 from littleshelf.auth.tokens import InvalidSessionError, decode_session_token
-from littleshelf.errors import ApiError
-from littleshelf.idempotency.service import ReplayedRequestError, record_idempotency_key
+from littleshelf.errors import ApiError, TooManyRequestsError
+from littleshelf.idempotency.service import ReplayedRequestError
 from littleshelf.rate_limits.service import WRITE_LIMIT, RateLimit
 from littleshelf.runtime import Runtime, get_runtime
 
@@ -43,30 +43,34 @@ def decode_credentials(runtime: Runtime, credentials: BearerCredentials) -> UUID
 
 @asynccontextmanager
 async def begin_read(
-    runtime: Runtime, credentials: BearerCredentials
+    runtime: Runtime, credentials: BearerCredentials, *, restrict: bool = False
 ) -> AsyncIterator[UserContext]:
     """Open a transaction in which every statement sees the same snapshot."""
     auth_session_id = decode_credentials(runtime, credentials)
     async with runtime.database.begin(repeatable_read=True) as session:
-        yield await authenticate_user(session, auth_session_id)
+        yield await authenticate_user(session, auth_session_id, restrict=restrict)
 
 
 @asynccontextmanager
 async def begin_write(
-    runtime: Runtime, credentials: BearerCredentials, idempotency_key: str | None
+    runtime: Runtime,
+    credentials: BearerCredentials,
+    idempotency_key: str | None,
+    *,
+    restrict: bool = False,
 ) -> AsyncIterator[UserContext]:
     """Open a transaction that holds the family lock and has recorded `idempotency_key`."""
     auth_session_id = decode_credentials(runtime, credentials)
-    context = None
     try:
         async with runtime.database.begin() as session:
-            context = await authenticate_writer(session, auth_session_id)
-            await record_idempotency_key(session, user_id=context.user_id, key=idempotency_key)
-            yield context
+            yield await authenticate_writer(
+                session, auth_session_id, idempotency_key, restrict=restrict
+            )
+    except (InvalidSessionError, TooManyRequestsError):
+        raise
     except (ApiError, RequestValidationError, ReplayedRequestError):
-        if context is not None:
-            # The rollback undid the count, and refused writes are limited too.
-            await count_request_separately(runtime, WRITE_LIMIT, auth_session_id)
+        # The rollback undid the count, and refused writes are limited too.
+        await count_request_separately(runtime, WRITE_LIMIT, auth_session_id)
         raise
 
 
@@ -94,14 +98,15 @@ async def provide_user_write(
 async def provide_member_read(
     request: Request, credentials: BearerCredentials
 ) -> AsyncIterator[MemberContext]:
-    async with begin_read(await get_runtime(request), credentials) as context:
+    async with begin_read(await get_runtime(request), credentials, restrict=True) as context:
         yield await restrict_to_membership(context)
 
 
 async def provide_member_write(
     request: Request, credentials: BearerCredentials, idempotency_key: IdempotencyKeyHeader = None
 ) -> AsyncIterator[MemberContext]:
-    async with begin_write(await get_runtime(request), credentials, idempotency_key) as context:
+    runtime = await get_runtime(request)
+    async with begin_write(runtime, credentials, idempotency_key, restrict=True) as context:
         yield await restrict_to_membership(context)
 
 

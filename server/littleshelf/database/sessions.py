@@ -2,18 +2,53 @@
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import URL, Connection, event, make_url, text
+from sqlalchemy import (
+    URL,
+    Connection,
+    Row,
+    Select,
+    Text,
+    bindparam,
+    event,
+    func,
+    make_url,
+    select,
+    text,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession, create_async_engine
 from sqlalchemy.orm import Session, SessionTransaction
 
-# The first migration creates one restricted role per login role. Both settings are local to the
-# transaction, so a pooled connection never keeps them.
-RESTRICT_TRANSACTION = text(
-    "SELECT set_config('role', 'littleshelf_restricted_' || session_user, true),"
-    " set_config('app.family_id', :family_id, true)"
+AnyQuery = Select[*tuple[Any, ...]]
+AnyRow = Row[*tuple[Any, ...]]
+
+# A host that vanishes keeps its family locks until the keepalives close its connections.
+# Until then, lock_timeout keeps those families' retries from occupying every pool.
+CONNECTION_OPTIONS = (
+    "-c timezone=UTC -c lock_timeout=15s -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5"
 )
+
+# A migration creates one restricted role per login role.
+RESTRICTED_ROLE = text("'littleshelf_restricted_' || session_user")
+
+
+@cache
+def add_restriction(query: AnyQuery) -> AnyQuery:
+    """Make `query` also restrict its transaction to the `family_id` that it selects.
+
+    Both settings are local to the transaction, so a pooled connection never keeps them.
+    """
+    return query.add_columns(
+        func.set_config("role", RESTRICTED_ROLE, true()),
+        func.set_config("app.family_id", query.selected_columns.family_id.cast(Text), true()),
+    )
+
+
+RESTRICT_TRANSACTION = add_restriction(select(bindparam("family_id").cast(Text).label("family_id")))
 
 
 def build_engine_url(database_url: str) -> URL:
@@ -35,10 +70,28 @@ async def restrict_to_family(session: AsyncSession, family_id: UUID) -> None:
     The restricted role has no access to account tables such as `users`, so finish with those
     first.
     """
+    if session.info.get("family_id") == str(family_id):
+        return
     await session.flush()
     session.info["family_id"] = str(family_id)
     if session.in_transaction():
         await session.execute(RESTRICT_TRANSACTION, {"family_id": str(family_id)})
+
+
+async def fetch_row(
+    session: AsyncSession, query: AnyQuery, parameters: dict[str, Any], *, restrict: bool = False
+) -> AnyRow | None:
+    """Run a prebuilt `query` on the connection of `session`, bypassing the ORM and its flush.
+
+    With `restrict`, the same statement does the work of `restrict_to_family` for the row's
+    `family_id`, which saves a round trip.
+    """
+    connection = await session.connection()
+    result = await connection.execute(add_restriction(query) if restrict else query, parameters)
+    row = result.one_or_none()
+    if restrict and row is not None:
+        session.info["family_id"] = str(row.family_id or "")
+    return row
 
 
 class Database:
@@ -49,7 +102,7 @@ class Database:
             pool_size=pool_size,
             max_overflow=0,
             hide_parameters=True,
-            connect_args={"connect_timeout": 5, "options": "-c timezone=UTC"},
+            connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
         )
         self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
 

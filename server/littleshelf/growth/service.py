@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from littleshelf.auth.context import MemberContext
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import get_writable_child, require_writable_child
 from littleshelf.children.models import Child
 from littleshelf.errors import InvalidFieldError
 from littleshelf.growth.models import GrowthRecord
@@ -30,7 +30,7 @@ async def delete_growth_record(context: MemberContext, *, record_id: UUID) -> No
     if await is_deleted(context, GrowthRecord, record_id):
         return
     record = await get_record(context, GrowthRecord, record_id)
-    await get_writable_child(context, record.child_id)
+    await require_writable_child(context, record.child_id)
     await context.session.delete(record)
 
 

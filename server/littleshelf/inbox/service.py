@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from littleshelf.auth.context import MemberContext
 from littleshelf.families.models import Family
 from littleshelf.inbox.models import InboxItem
-from littleshelf.observations.models import Observation
 from littleshelf.push.tasks import SEND_PUSH_JOB
 from littleshelf.records import InaccessibleRecordError, get_record
 
@@ -28,17 +27,19 @@ INSERT_ITEMS_AND_PUSH_JOBS = text("""
 """).bindparams(job_name=SEND_PUSH_JOB)
 
 
-async def notify_observation_created(session: AsyncSession, *, observation: Observation) -> None:
+async def notify_observation_created(
+    context: MemberContext, *, observation_id: UUID, child_id: UUID
+) -> None:
     """Add an inbox item and a push for every member except the author."""
-    await session.execute(
+    await context.session.execute(
         INSERT_ITEMS_AND_PUSH_JOBS,
         {
-            "family_id": observation.family_id,
+            "family_id": context.family_id,
             "recipient_id": None,
             "type": "observation",
-            "target_ref": str(observation.id),
-            "actor_id": observation.author_id,
-            "child_id": observation.child_id,
+            "target_ref": str(observation_id),
+            "actor_id": context.user_id,
+            "child_id": child_id,
         },
     )
 

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from littleshelf.auth.context import MemberContext
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import require_writable_child
 from littleshelf.errors import ForbiddenError
 from littleshelf.observations.models import Observation
 from littleshelf.records import get_record
@@ -17,5 +17,5 @@ async def get_writable_observation(
         raise ForbiddenError(
             "author_required", f"The caller is not the author of Observation id {observation_id}"
         )
-    await get_writable_child(context, observation.child_id)
+    await require_writable_child(context, observation.child_id)
     return observation

@@ -10,10 +10,10 @@ from littleshelf.web.parameters import IdPath
 router = APIRouter(prefix="/observations", tags=["observations"])
 
 
-@router.post("", status_code=201, response_model=ObservationRead)
+@router.post("", status_code=201)
 async def create_observation(
     context: MemberWriteContext, runtime: CurrentRuntime, body: ObservationCreate
-) -> Observation:
+) -> ObservationRead:
     return await service.create_observation(context, catalog=runtime.catalog, body=body)
 
 

@@ -1,25 +1,37 @@
 from uuid import UUID
 
+from sqlalchemy import insert
+
 from littleshelf.auth.context import MemberContext
 from littleshelf.catalog.service import Catalog
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import require_writable_child
 from littleshelf.inbox.service import notify_observation_created
 from littleshelf.observations.access import get_writable_observation
 from littleshelf.observations.models import Observation
-from littleshelf.observations.schemas import ObservationCreate, ObservationUpdate
+from littleshelf.observations.schemas import ObservationCreate, ObservationRead, ObservationUpdate
 from littleshelf.photos.objects import enqueue_photo_deletion
-from littleshelf.records import apply_update, insert_record, is_deleted
+from littleshelf.records import apply_update, is_deleted, reject_duplicate_id
+
+INSERT_OBSERVATION = insert(Observation)
 
 
 async def create_observation(
     context: MemberContext, *, catalog: Catalog, body: ObservationCreate
-) -> Observation:
-    await get_writable_child(context, body.child_id)
+) -> ObservationRead:
+    await require_writable_child(context, body.child_id)
     validate_activity_link(catalog, body.activity_id)
-    observation = Observation(**body.model_dump(), author_id=context.user_id)
-    await insert_record(context, observation)
-    await notify_observation_created(context.session, observation=observation)
-    return observation
+    values = {
+        **body.model_dump(),
+        "family_id": context.family_id,
+        "author_id": context.user_id,
+        "photo_ref": None,
+    }
+    # This is the most frequent write, and an ORM flush takes twice the CPU time of this insert.
+    connection = await context.session.connection()
+    with reject_duplicate_id(body.id):
+        await connection.execute(INSERT_OBSERVATION, values)
+    await notify_observation_created(context, observation_id=body.id, child_id=body.child_id)
+    return ObservationRead.model_validate(values)
 
 
 async def update_observation(
@@ -27,7 +39,7 @@ async def update_observation(
 ) -> Observation:
     observation = await get_writable_observation(context, observation_id)
     if "child_id" in body.model_fields_set:
-        await get_writable_child(context, body.child_id)
+        await require_writable_child(context, body.child_id)
     validate_activity_link(catalog, body.activity_id)
     apply_update(observation, body)
     return observation

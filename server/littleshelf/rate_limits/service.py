@@ -4,13 +4,14 @@ import math
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import CTE, Executable, bindparam, case, func, literal, select, true, update
+from sqlalchemy import CTE, bindparam, case, func, literal, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.auth.models import AuthSession
 from littleshelf.auth.tokens import InvalidSessionError
+from littleshelf.database.sessions import AnyQuery
 from littleshelf.errors import TooManyRequestsError
 from littleshelf.rate_limits.models import RateLimitCounter
 
@@ -28,7 +29,7 @@ class RateLimit:
         self.window = window
         self._count_for_session = self.build_counting_query(SESSION_USER)
 
-    def build_counting_query(self, caller: CTE) -> Executable:
+    def build_counting_query(self, caller: CTE) -> AnyQuery:
         """Build one statement that selects `caller` and counts a request of its `user_id`.
 
         The row also has the `request_count` and `time_remaining` to pass to `enforce`.

@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from littleshelf.auth.context import MemberContext
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import require_writable_child
 from littleshelf.errors import ConflictError
 from littleshelf.records import insert_record
 from littleshelf.reflections.models import WeeklyReflection
@@ -15,7 +15,7 @@ async def save_reflection(
     context: MemberContext, *, child_id: UUID, week_start: date, body: WeeklyReflectionUpdate
 ) -> WeeklyReflection:
     """Save the text, unless that would overwrite a version that the caller has not seen."""
-    await get_writable_child(context, child_id)
+    await require_writable_child(context, child_id)
     reflection = await context.session.scalar(
         select(WeeklyReflection).filter_by(
             family_id=context.family_id, child_id=child_id, week_start=week_start

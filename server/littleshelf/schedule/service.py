@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from littleshelf.auth.context import MemberContext
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import require_writable_child
 from littleshelf.errors import InvalidFieldError
 from littleshelf.records import apply_update, get_record, insert_record, is_deleted
 from littleshelf.schedule.models import ScheduleEntry
@@ -11,7 +11,7 @@ from littleshelf.schedule.schemas import ScheduleEntryCreate, ScheduleEntryUpdat
 async def create_schedule_entry(
     context: MemberContext, *, body: ScheduleEntryCreate
 ) -> ScheduleEntry:
-    await get_writable_child(context, body.child_id)
+    await require_writable_child(context, body.child_id)
     entry = ScheduleEntry(**body.model_dump())
     validate_time_range(entry)
     return await insert_record(context, entry)
@@ -34,7 +34,7 @@ async def delete_schedule_entry(context: MemberContext, *, entry_id: UUID) -> No
 
 async def get_writable_entry(context: MemberContext, entry_id: UUID) -> ScheduleEntry:
     entry = await get_record(context, ScheduleEntry, entry_id)
-    await get_writable_child(context, entry.child_id)
+    await require_writable_child(context, entry.child_id)
     return entry
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import Select, select
 
 from littleshelf.auth.context import MemberContext
 from littleshelf.catalog.schemas import Activity
-from littleshelf.children.access import get_writable_child
+from littleshelf.children.access import require_writable_child
 from littleshelf.errors import ForbiddenError
 from littleshelf.shelf.events import list_events, record_event
 from littleshelf.shelf.models import ShelfEvent, ShelfEventType, ShelfItem, ShelfStatus
@@ -21,7 +21,7 @@ async def set_shelf_item(
     context: MemberContext, *, child_id: UUID, activity: Activity, body: ShelfItemUpdate
 ) -> ShelfItem:
     """Bring the child's item for `activity` to `body.status`, creating the item if necessary."""
-    await get_writable_child(context, child_id)
+    await require_writable_child(context, child_id)
     item = await find_item(context, child_id, activity.id)
     if item is None:
         item = ShelfItem(
@@ -52,7 +52,7 @@ async def set_shelf_item(
 async def remove_shelf_item(
     context: MemberContext, *, child_id: UUID, activity_id: str, change: ShelfChange
 ) -> None:
-    await get_writable_child(context, child_id)
+    await require_writable_child(context, child_id)
     item = await find_item(context, child_id, activity_id)
     if item is None:
         return
@@ -68,7 +68,7 @@ async def reorder_shelf(
     context: MemberContext, *, child_id: UUID, activity_ids: list[str]
 ) -> list[ShelfItem]:
     """Order the shelf by `activity_ids`. Items that are not listed follow in their own order."""
-    await get_writable_child(context, child_id)
+    await require_writable_child(context, child_id)
     index_by_activity_id = {activity_id: index for index, activity_id in enumerate(activity_ids)}
     items = await list_items_on_shelf(context, child_id)
     items.sort(key=lambda item: index_by_activity_id.get(item.activity_id, len(activity_ids)))

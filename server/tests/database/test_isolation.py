@@ -1,9 +1,13 @@
+from dataclasses import replace
 from uuid import uuid4
 
+import httpx
 import pytest
+from fastapi import FastAPI
 from sqlalchemy import text
 from sqlalchemy.exc import IntegrityError, ProgrammingError
 
+from littleshelf.auth.dependencies import MemberReadContext, MemberWriteContext
 from littleshelf.exports.models import Export
 from littleshelf.outbox.service import enqueue_job
 from tests.support.bodies import build_child_writes
@@ -80,6 +84,26 @@ async def test_restriction_survives_a_commit_in_the_middle_of_a_request(
         await session.commit()
 
         assert list(await session.scalars(text("SELECT id::text FROM families"))) == [family.id]
+
+
+@pytest.mark.parametrize("context_type", [MemberReadContext, MemberWriteContext])
+@pytest.mark.parametrize("commits_first", [False, True])
+async def test_member_route_sees_only_its_family_without_a_where_clause(
+    runtime, family, other_family, context_type, commits_first
+):
+    app = FastAPI()
+    app.state.runtime = runtime
+
+    @app.post("/family-ids")
+    async def list_family_ids(context: context_type):
+        if commits_first:
+            await context.session.commit()
+        return list(await context.session.scalars(text("SELECT id FROM families")))
+
+    async with httpx.AsyncClient(transport=httpx.ASGITransport(app)) as client:
+        response = await replace(family.owner, client=client).post("http://api.test/family-ids")
+
+    assert response.json() == [family.id]
 
 
 async def test_restricted_role_cannot_insert_into_another_family(database, family, other_family):

@@ -73,6 +73,14 @@ async def test_refused_write_counts_toward_the_limit(owner, set_request_count):
     assert (await send_write(owner)).status_code == 429
 
 
+async def test_replayed_write_counts_toward_the_limit(owner, set_request_count):
+    await set_request_count(owner, "writes", 598)
+    for _ in range(2):
+        await owner.patch("/me", {}, headers={"Idempotency-Key": "operation-1"})
+
+    assert (await send_write(owner)).status_code == 429
+
+
 async def test_limit_applies_to_a_user_without_a_family(new_user, set_request_count):
     await send_write(new_user)
     await set_request_count(new_user, "writes", 600)
