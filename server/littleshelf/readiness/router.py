@@ -22,3 +22,10 @@ async def set_readiness(
     return await service.set_readiness(
         context, child_id=child_id, activity=activity, value=body.value
     )
+
+
+@router.delete("/children/{id}/readiness/{activityId}", status_code=204)
+async def clear_readiness(
+    context: MemberWriteContext, child_id: IdPath, activity_id: ActivityIdPath
+) -> None:
+    await service.clear_readiness(context, child_id=child_id, activity_id=activity_id)

@@ -15,4 +15,6 @@ export const createShelfEndpoints = http => ({
   /** @param {{ childId: string, activityId: string } & Schema.ReadinessMarkUpdate} payload */
   setReadiness: ({ childId, activityId, ...body }, options) =>
     http.put(`/children/${childId}/readiness/${activityId}`, body, options),
+  clearReadiness: ({ childId, activityId }, options) =>
+    http.delete(`/children/${childId}/readiness/${activityId}`, options),
 });

@@ -69,6 +69,7 @@ export const selectAllShelfItems = createOptimisticTableSelector('shelfItem', {
 export const selectAllReadinessMarks = createOptimisticTableSelector(
   'readinessMark',
   {
+    clearReadiness: removeByActivity,
     setReadiness: (marks, operation) => [
       ...removeByActivity(marks, operation),
       markPending(

@@ -109,3 +109,8 @@ export const setReadiness = (childId, activityId, value) =>
   enqueueForChild(childId, () => [
     { type: 'setReadiness', payload: { childId, activityId, value } },
   ]);
+
+export const clearReadiness = (childId, activityId) =>
+  enqueueForChild(childId, () => [
+    { type: 'clearReadiness', payload: { childId, activityId } },
+  ]);
