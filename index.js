@@ -1,3 +1,5 @@
+// Installs a complete URL class. expo-file-system throws with React Native's own.
+import 'expo';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import config from './release.json';

@@ -1,4 +1,7 @@
 // Entry point of debug builds: the real device services, with fakes for sign-in, billing and push.
+
+// Installs a complete URL class. expo-file-system throws with React Native's own.
+import 'expo';
 import { AppRegistry } from 'react-native';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';

@@ -1,12 +1,14 @@
 /**
  * Builds the iOS and Android release bundles as Xcode and Gradle do, compiles them with
- * Hermes, and checks their modules and size.
+ * Hermes, and checks their modules, their start-up and their size.
  *
  * Usage: npm run check:bundles -- [options of `react-native bundle`]
  */
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { name: appName } = require('../app.json');
+const { evaluateBundle } = require('./evaluateBundle');
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'build/bundles');
@@ -68,6 +70,14 @@ function checkModules(platform, bundlePath) {
   }
 }
 
+function checkEntryPoint(platform, bundlePath) {
+  if (evaluateBundle(bundlePath).includes(appName)) {
+    console.log(`${platform}: the entry point registers ${appName}`);
+  } else {
+    reportFailure(`${platform}: the entry point does not register ${appName}.`);
+  }
+}
+
 function checkBytecode(platform, bundlePath) {
   const host = `${process.platform}-${process.arch}`;
   if (!HERMES_DIRECTORIES[host]) {
@@ -103,5 +113,6 @@ for (const platform of ['ios', 'android']) {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
   buildBundle(platform, bundlePath);
   checkModules(platform, bundlePath);
+  checkEntryPoint(platform, bundlePath);
   checkBytecode(platform, bundlePath);
 }
