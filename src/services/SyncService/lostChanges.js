@@ -1,5 +1,6 @@
 // Compares the replica with a restored server. The result is offered under "Not saved"
 // and never sent unasked, because the difference can also mean that this phone is behind.
+import { listReflectionSaves } from '../../state/operations';
 
 const NOT_SAVED = { status: 'rejected', errorCode: 'missing_after_restore' };
 
@@ -94,12 +95,19 @@ async function planPhotoRecovery(record, serverRecord, queued, copyPhoto) {
 function planReflectionRecovery(
   { childId, weekStart, text },
   serverReflections,
+  operations,
 ) {
   const serverText = serverReflections.find(
     reflection =>
       reflection.childId === childId && reflection.weekStart === weekStart,
   )?.text;
-  if ((serverText ?? '').includes(text)) {
+  const queuedTexts = listReflectionSaves(operations, {
+    childId,
+    weekStart,
+  }).map(save => save.payload.text);
+  if (
+    [serverText ?? '', ...queuedTexts].some(keptText => keptText.includes(text))
+  ) {
     return [];
   }
   return {
@@ -154,11 +162,17 @@ export async function listLostChanges({
   const serverReflections = listServerRecords('weeklyReflection');
   return lostChanges.concat(
     listRecords(replica, 'weeklyReflection').flatMap(reflection =>
-      planReflectionRecovery(reflection, serverReflections),
+      planReflectionRecovery(reflection, serverReflections, operations),
     ),
   );
 }
 
+// The last two are the answers to a Retry that another phone's has preceded.
+const RECOVERY_ERROR_CODES = [
+  NOT_SAVED.errorCode,
+  'duplicate_id',
+  'reflection_conflict',
+];
 const UNCOMPARED_FIELD_NAMES = ['photoState', 'baseVersion'];
 
 const matchesPayload = (record, payload) =>
@@ -172,6 +186,6 @@ const matchesPayload = (record, payload) =>
 export const listRecoveredChanges = (operations, changes) =>
   operations.filter(
     ({ errorCode, payload }) =>
-      errorCode === NOT_SAVED.errorCode &&
+      RECOVERY_ERROR_CODES.includes(errorCode) &&
       changes.some(({ record }) => record && matchesPayload(record, payload)),
   );

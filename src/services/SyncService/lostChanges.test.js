@@ -2,6 +2,7 @@ import {
   deleteObservation,
   loadPhotoUri,
   retryNotSavedItem,
+  saveReflection,
   selectNotSavedItems,
   selectReflectionConflict,
   synchronize,
@@ -100,6 +101,36 @@ it('shows both texts of a reflection that was edited after the backup', async ()
   expect(
     runtime.select(selectReflectionConflict, CHILD_ID, reflection.weekStart),
   ).toMatchObject({ localText: 'Edited', remoteText: 'Original' });
+});
+
+it('offers a lost reflection once when a queued save continues it', async () => {
+  const reflection = buildReflection({ text: 'Calm' });
+  const runtime = await createTestRuntime({
+    records: { weeklyReflection: [reflection] },
+  });
+  runtime.setConnected(false);
+  await runtime.dispatch(
+    saveReflection({ ...reflection, baseText: 'Calm', text: 'Calm week' }),
+  );
+  await restoreBackup(runtime, server =>
+    server.eraseRecord('weeklyReflection', reflection.id),
+  );
+  expect(runtime.select(selectNotSavedItems)).toMatchObject([
+    { text: 'Calm week' },
+  ]);
+});
+
+it("drops a retried note that the user's other phone sent first", async () => {
+  const runtime = await createRuntimeWithNote();
+  await restoreBackup(runtime, eraseNote);
+  runtime.setConnected(false);
+  runtime.server.putRecord('observation', NOTE);
+  runtime.server.reject('POST /observations', 409, 'duplicate_id');
+  const [item] = runtime.select(selectNotSavedItems);
+  await runtime.dispatch(retryNotSavedItem(item.id));
+  runtime.setConnected(true);
+  await runtime.dispatch(synchronize());
+  expect(runtime.select(selectNotSavedItems)).toEqual([]);
 });
 
 it('sends a lost child again under its id', async () => {
