@@ -1,4 +1,5 @@
-import { svgPathProperties as SvgPathProperties } from 'svg-path-properties';
+import { pointsOnPath } from 'points-on-path';
+import { getDistance } from '../../drawing/geometry';
 import { createPolylinePath, EMPTY_PATH } from '../../drawing/pathData';
 import { glyphs } from './glyphs';
 
@@ -8,15 +9,45 @@ export const POINT_SPACING = 4;
 const GLYPH_AREA = { centerX: 160, centerY: 247, width: 204, height: 208 };
 const MAX_GLYPH_SCALE = 1.85;
 
+/** Returns the distance along the polyline to each of its `vertices`. */
+function getCumulativeDistances(vertices) {
+  const distances = [0];
+  for (let index = 1; index < vertices.length; index += 1) {
+    distances.push(
+      distances[index - 1] + getDistance(vertices[index - 1], vertices[index]),
+    );
+  }
+  return distances;
+}
+
 /** Returns evenly spaced points along `pathData`, scaled and then translated. */
 export function sampleStroke(pathData, { scale = 1, x = 0, y = 0 } = {}) {
-  const path = new SvgPathProperties(pathData);
-  const length = path.getTotalLength();
-  const segmentCount = Math.ceil((length * scale) / POINT_SPACING);
-  return Array.from({ length: segmentCount + 1 }, (_, index) => {
-    const point = path.getPointAtLength((length * index) / segmentCount);
-    return { x: x + point.x * scale, y: y + point.y * scale };
-  });
+  const [polyline] = pointsOnPath(pathData);
+  const vertices = polyline.map(([pathX, pathY]) => ({
+    x: x + pathX * scale,
+    y: y + pathY * scale,
+  }));
+  const distances = getCumulativeDistances(vertices);
+  const length = distances.at(-1);
+  const segmentCount = Math.ceil(length / POINT_SPACING);
+
+  const points = [];
+  let vertexIndex = 0;
+  for (let index = 0; index < segmentCount; index += 1) {
+    const distance = (length * index) / segmentCount;
+    while (distances[vertexIndex + 1] <= distance) {
+      vertexIndex += 1;
+    }
+    const from = vertices[vertexIndex];
+    const to = vertices[vertexIndex + 1];
+    const fraction =
+      (distance - distances[vertexIndex]) / getDistance(from, to);
+    points.push({
+      x: from.x + (to.x - from.x) * fraction,
+      y: from.y + (to.y - from.y) * fraction,
+    });
+  }
+  return [...points, vertices.at(-1)];
 }
 
 function sampleCenteredGlyph(symbol) {
@@ -31,7 +62,6 @@ function sampleCenteredGlyph(symbol) {
   return strokes.map(stroke => sampleStroke(stroke, { scale, x, y }));
 }
 
-// Sampling a curved glyph takes several frames without a JIT compiler.
 const strokesBySymbol = {};
 
 /** Returns the strokes of `symbol` as point arrays, centered on the tracing board. */
