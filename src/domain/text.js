@@ -1,5 +1,6 @@
 // PostgreSQL stores neither NUL nor the unpaired surrogate of a split emoji.
 const UNSTORABLE_CODE_POINT = /^[\0\ud800-\udfff]$/;
+const NON_ASCII_CHARACTER = /[\u0080-\uffff]/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
 
@@ -23,12 +24,17 @@ export function validateText(text, limit) {
 }
 
 /** Removes the differences that search ignores: case, accents and apostrophe style. */
-export const normalizeSearchText = text =>
-  text
+export function normalizeSearchText(text) {
+  // The first search visits every note, and most notes need none of the replacements.
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.toLowerCase();
+  }
+  return text
     .normalize('NFD')
     .replace(COMBINING_MARKS, '')
     .replace(CURLY_APOSTROPHES, "'")
     .toLowerCase();
+}
 
 export const parseSearchTerms = query =>
   normalizeSearchText(query ?? '')

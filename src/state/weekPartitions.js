@@ -16,37 +16,50 @@ function sortNewestFirst(records) {
     .map(({ record }) => record);
 }
 
+/** `replacementsById` maps an id to its new record, or to null to remove it. */
+function replaceRecords(records, replacementsById) {
+  const keptRecords = records.filter(({ id }) => !replacementsById.has(id));
+  const newRecords = sortNewestFirst(
+    Array.from(replacementsById.values()).filter(Boolean),
+  );
+  const mergedRecords = newRecords.concat(keptRecords);
+  // A new record is usually the newest, and sorting would parse every timestamp of the week.
+  const isSorted =
+    newRecords.length === 0 ||
+    keptRecords.length === 0 ||
+    getRecordTimestamp(newRecords.at(-1)) > getRecordTimestamp(keptRecords[0]);
+  return isSorted ? mergedRecords : sortNewestFirst(mergedRecords);
+}
+
 /**
  * Returns `weeks` with each `previousRecord` removed and each `record` inserted.
  * The result is frozen, which keeps Immer from traversing the history.
  */
 export function applyWeekChanges(weeks, changes) {
-  const changedWeeks = new Map();
-  function getChangedWeek(record) {
+  const replacementsByWeek = new Map();
+  function getReplacements(record) {
     const weekStart = getAuthorWeekStart(record);
-    if (!changedWeeks.has(weekStart)) {
-      changedWeeks.set(
-        weekStart,
-        new Map(
-          (weeks[weekStart] ?? NO_RECORDS).map(stored => [stored.id, stored]),
-        ),
-      );
+    if (!replacementsByWeek.has(weekStart)) {
+      replacementsByWeek.set(weekStart, new Map());
     }
-    return changedWeeks.get(weekStart);
+    return replacementsByWeek.get(weekStart);
   }
 
   for (const { record, previousRecord } of changes) {
     if (previousRecord) {
-      getChangedWeek(previousRecord).delete(previousRecord.id);
+      getReplacements(previousRecord).set(previousRecord.id, null);
     }
     if (record) {
-      getChangedWeek(record).set(record.id, record);
+      getReplacements(record).set(record.id, record);
     }
   }
 
   const nextWeeks = { ...weeks };
-  changedWeeks.forEach((recordsById, weekStart) => {
-    nextWeeks[weekStart] = sortNewestFirst(Array.from(recordsById.values()));
+  replacementsByWeek.forEach((replacementsById, weekStart) => {
+    nextWeeks[weekStart] = replaceRecords(
+      weeks[weekStart] ?? NO_RECORDS,
+      replacementsById,
+    );
   });
   return Object.freeze(nextWeeks);
 }

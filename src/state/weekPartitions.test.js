@@ -39,3 +39,14 @@ it('orders by instant, whatever the notation of the time', () => {
   );
   expect(listNewestRecords(weeks, Infinity)).toEqual(records);
 });
+
+it.each([
+  ['newest', '2027-01-17', 0],
+  ['backdated', '2027-01-13', 1],
+  ['oldest', '2027-01-11', 2],
+])('inserts the %s record of a week in order', (_name, date, expectedIndex) => {
+  const weeks = applyWeekChanges(WEEKS, [buildChange('2027-01-15')]);
+  const change = buildChange(date);
+  const week = applyWeekChanges(weeks, [change])['2027-01-11'];
+  expect(week.indexOf(change.record)).toBe(expectedIndex);
+});

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { createObservationPredicate } from '../../domain';
 import { selectObservationWeeks } from '../optimistic/observations';
@@ -31,6 +31,36 @@ export function createObservationsSelector(filter = {}) {
 export const selectObservationById = createSelector(
   [selectObservationWeeks, getFirstArgument],
   (weeks, id) => (id ? (findRecord(weeks, id) ?? null) : null),
+);
+
+// Memoized per week array, so every shelf row shares one pass over the history.
+const countByActivity = weakMapMemoize((observations, childId) => {
+  const counts = new Map();
+  for (const observation of observations) {
+    const { activityId } = observation;
+    if (activityId && observation.childId === childId) {
+      counts.set(activityId, (counts.get(activityId) ?? 0) + 1);
+    }
+  }
+  return counts;
+});
+
+const selectWeeklyActivityCounts = createSelector(
+  [selectObservationWeeks, getFirstArgument],
+  (weeks, childId) =>
+    Object.values(weeks).map(observations =>
+      countByActivity(observations, childId),
+    ),
+);
+
+/** Takes `(state, childId, activityId)`. */
+export const selectActivityObservationCount = createSelector(
+  [selectWeeklyActivityCounts, (_state, _childId, activityId) => activityId],
+  (weeklyCounts, activityId) =>
+    weeklyCounts.reduce(
+      (total, counts) => total + (counts.get(activityId) ?? 0),
+      0,
+    ),
 );
 
 /** Takes `(state, childId, weekStart)`. Newest first. */

@@ -1,4 +1,8 @@
-import { createObservation, createObservationsSelector } from '..';
+import {
+  createObservation,
+  createObservationsSelector,
+  selectActivityObservationCount,
+} from '..';
 import { createTestRuntime } from '../../testing/createTestRuntime';
 import { ACTIVITY_ID, CHILD_ID, buildObservation } from '../../testing/records';
 
@@ -58,4 +62,28 @@ it('returns the same array after a save that the filter excludes', async () => {
   const observations = select(selectObservations);
   await dispatch(createObservation({ childId: CHILD_ID, note: 'New' }));
   expect(select(selectObservations)).toBe(observations);
+});
+
+describe('selectActivityObservationCount', () => {
+  it('adds an unsent note to those of earlier weeks', async () => {
+    const runtime = await createTestRuntime({ records: RECORDS });
+    runtime.setConnected(false);
+    await runtime.dispatch(
+      createObservation({
+        childId: CHILD_ID,
+        activityId: ACTIVITY_ID,
+        note: 'New',
+      }),
+    );
+    expect(
+      runtime.select(selectActivityObservationCount, CHILD_ID, ACTIVITY_ID),
+    ).toBe(2);
+  });
+
+  it('leaves out the notes about another child', async () => {
+    const { select } = await createTestRuntime({ records: RECORDS });
+    expect(select(selectActivityObservationCount, 'child-2', ACTIVITY_ID)).toBe(
+      0,
+    );
+  });
 });

@@ -16,7 +16,7 @@ import {
 import { NO_RECORDS } from '../weekPartitions';
 import { selectChildById, selectChildren } from './childSelectors';
 import { selectActivities, selectActivityById } from './contentSelectors';
-import { getFirstArgument } from './createListSelector';
+import { createListSelector, getFirstArgument } from './createListSelector';
 import { selectNow, selectToday } from './deviceSelectors';
 
 // One more day at each end covers authors in other time zones.
@@ -32,7 +32,8 @@ const selectRecentWeekStarts = createSelector([selectToday], today => {
   return Array.from(weekStarts);
 });
 
-const selectRecentAreas = createSelector(
+// A list, so that a note or a clock tick that changes no area leaves the suggestions as they are.
+const selectRecentAreas = createListSelector(
   [
     selectActivities,
     selectObservationWeeks,
@@ -47,7 +48,7 @@ const selectRecentAreas = createSelector(
         observation =>
           observation.childId === childId && observation.activityId,
       );
-    return getRecentAreas(activities, observations, now);
+    return Array.from(getRecentAreas(activities, observations, now));
   },
 );
 
@@ -70,7 +71,7 @@ export const selectSuggestions = createSelector(
       child,
       readinessMarks: readinessMarks.filter(belongsToChild),
       shelfItems: shelfItems.filter(belongsToChild),
-      recentAreas,
+      recentAreas: new Set(recentAreas),
     });
   },
 );
