@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, bindparam, func, or_, select
+from sqlalchemy import Integer, bindparam, func, or_, select
 
 from littleshelf.auth.context import MemberContext
 from littleshelf.sync.models import ChangeLogEntry, SyncEpoch
@@ -27,16 +27,19 @@ IS_VISIBLE = IS_IN_FAMILY & or_(
 SELECT_HEAD = select(
     SyncEpoch.value, select(func.max(ChangeLogEntry.revision)).where(IS_IN_FAMILY).scalar_subquery()
 )
+# The planner expects a family of average size. If it saw a limit above that size, it would sort
+# the family's whole log for each page instead of following the index, so a subquery hides it.
+PAGE_SIZE = select(bindparam("limit", type_=Integer)).scalar_subquery()
 SELECT_ENTRIES = (
     select(ChangeLogEntry.table_name, ChangeLogEntry.entity_id, ChangeLogEntry.revision)
     .where(IS_VISIBLE)
-    .limit(bindparam("limit"))
+    .limit(PAGE_SIZE)
 )
 SELECT_ENTRIES_AFTER = SELECT_ENTRIES.where(
     ChangeLogEntry.revision > bindparam("revision")
 ).order_by(ChangeLogEntry.revision)
 SELECT_LIVE_ENTRIES = SELECT_ENTRIES.where(
-    ChangeLogEntry.table_name == any_(bindparam("table_names")),
+    ChangeLogEntry.table_name.in_(bindparam("table_names", literal_execute=True)),
     ChangeLogEntry.revision <= bindparam("max_revision"),
     ~ChangeLogEntry.is_deleted,
 ).order_by(ChangeLogEntry.revision.desc())

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from uuid import UUID
 
-from sqlalchemy import Executable, any_, bindparam, select
+from sqlalchemy import ARRAY, Executable, Uuid, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.children.models import Child
@@ -42,8 +42,12 @@ class SyncEntity:
 
     @cached_property
     def _select_by_ids(self) -> Executable:
+        """One primary key lookup per id. For `id = ANY(ids)`, the planner scans the family."""
         table = self.model.__table__
-        return select(table).where(table.c[self.id_column_name] == any_(bindparam("ids")))
+        ids = func.unnest(bindparam("ids", type_=ARRAY(Uuid))).table_valued("id").render_derived()
+        # Without the limit, the planner may turn the lookups back into one scan.
+        record = select(table).where(table.c[self.id_column_name] == ids.c.id).limit(1).lateral()
+        return select(record).join_from(ids, record, true())
 
     async def load_records(self, session: AsyncSession, ids: list[UUID]) -> dict[UUID, SyncRecord]:
         """Load `ids` in one statement. `session` must be restricted to a family."""
