@@ -17,6 +17,7 @@ from littleshelf.billing import tasks as billing_tasks
 from littleshelf.catalog.loader import load_catalog
 from littleshelf.exports import tasks as export_tasks
 from littleshelf.idempotency import tasks as idempotency_tasks
+from littleshelf.inbox import tasks as inbox_tasks
 from littleshelf.log_redaction import install_log_redaction
 from littleshelf.mail import tasks as mail_tasks
 from littleshelf.outbox.runner import JobHandler, run_due_jobs
@@ -60,6 +61,7 @@ PERIODIC_TASK_INTERVALS: dict[PeriodicTask, timedelta] = {
     auth_tasks.delete_expired_credentials: timedelta(hours=1),
     export_tasks.delete_expired_exports: timedelta(hours=1),
     idempotency_tasks.delete_expired_keys: timedelta(hours=1),
+    inbox_tasks.delete_expired_inbox_items: timedelta(hours=1),
 }
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKeyConstraint, Index
+from sqlalchemy import ForeignKeyConstraint, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from littleshelf.database.base import (
@@ -25,6 +25,7 @@ class InboxItem(FamilyRecord):
             ondelete="CASCADE",
         ),
         Index(None, "family_id", "recipient_id", "read"),
+        Index(None, "created_at", postgresql_where=text("read")),
     )
 
     recipient_id: Mapped[UUID]
