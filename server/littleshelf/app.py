@@ -34,6 +34,7 @@ from littleshelf.users.router import router as users_router
 from littleshelf.web.body_limit import BodyLimitMiddleware
 from littleshelf.web.error_handlers import register_error_handlers
 from littleshelf.web.health import router as health_router
+from littleshelf.web.no_store import NoStoreMiddleware
 
 # Requests are matched in this order, so the busiest routes come first.
 ROUTERS = [
@@ -83,6 +84,7 @@ def create_unconfigured_app() -> FastAPI:
         },
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=1)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -6,7 +6,6 @@ from jinja2 import Environment, PackageLoader
 TEMPLATES = Environment(loader=PackageLoader("littleshelf.web"), autoescape=True)
 # The URLs and links of these pages carry tokens.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"

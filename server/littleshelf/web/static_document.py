@@ -17,7 +17,6 @@ class StaticDocument:
     def build_response(self, request: Request) -> Response:
         headers = {
             "ETag": f'W/"{self._digest}"',
-            "Cache-Control": "private, no-cache",
             "Vary": "Accept-Encoding, Authorization",
         }
         if self._digest in request.headers.get("If-None-Match", ""):
