@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ConfirmSheet } from '../components/ConfirmSheet';
 import { strings } from '../translations';
 
@@ -19,6 +19,11 @@ export function useDiscardGuard(hasUnsavedInput) {
       setBlockedAction(data.action);
     }
   });
+
+  // iOS can freeze when the sheet is presented while a blocked back swipe reverses.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasUnsavedInput });
+  }, [navigation, hasUnsavedInput]);
 
   function allowLeaving() {
     isLeavingAllowed.current = true;

@@ -78,6 +78,17 @@ test('closing with unsaved input asks first', async () => {
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
+test('unsaved input disables the back swipe', async () => {
+  const { navigation } = await renderEditChild();
+  expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
+
+  typeName('Mimi');
+
+  await waitFor(() =>
+    expect(navigation.getCurrentOptions().gestureEnabled).toBe(false),
+  );
+});
+
 test('the delete confirmation counts what will go', async () => {
   await renderEditChild({
     records: { observation: [buildObservation(), buildObservation()] },
