@@ -1,6 +1,6 @@
 """Connections, transactions and the switch to the role that row-level security restricts."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from functools import cache
 from typing import Any
@@ -9,6 +9,8 @@ from uuid import UUID
 from sqlalchemy import (
     URL,
     Connection,
+    Executable,
+    Result,
     Row,
     Select,
     Text,
@@ -78,16 +80,25 @@ async def restrict_to_family(session: AsyncSession, family_id: UUID) -> None:
         await session.execute(RESTRICT_TRANSACTION, {"family_id": str(family_id)})
 
 
+async def execute_statement(
+    session: AsyncSession, statement: Executable, parameters: Mapping[str, Any]
+) -> Result[*tuple[Any, ...]]:
+    """Run a frequent `statement` on the connection of `session`, without the ORM or a flush."""
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
+
+
 async def fetch_row(
-    session: AsyncSession, query: AnyQuery, parameters: dict[str, Any], *, restrict: bool = False
+    session: AsyncSession, query: AnyQuery, parameters: Mapping[str, Any], *, restrict: bool = False
 ) -> AnyRow | None:
-    """Run a prebuilt `query` on the connection of `session`, bypassing the ORM and its flush.
+    """Return the only row of `query`, if any, through `execute_statement`.
 
     With `restrict`, the same statement does the work of `restrict_to_family` for the row's
     `family_id`, which saves a round trip.
     """
-    connection = await session.connection()
-    result = await connection.execute(add_restriction(query) if restrict else query, parameters)
+    result = await execute_statement(
+        session, add_restriction(query) if restrict else query, parameters
+    )
     row = result.one_or_none()
     if restrict and row is not None:
         session.info["family_id"] = str(row.family_id or "")
@@ -104,7 +115,6 @@ class Database:
             hide_parameters=True,
             connect_args={"connect_timeout": 5, "options": CONNECTION_OPTIONS},
         )
-        self._snapshot_engine = self.engine.execution_options(isolation_level="REPEATABLE READ")
 
     @asynccontextmanager
     async def begin(
@@ -114,8 +124,8 @@ class Database:
 
         Without `family_id` the transaction is unrestricted until `restrict_to_family` is called.
         """
-        engine = self._snapshot_engine if repeatable_read else self.engine
-        session = AsyncSession(engine, expire_on_commit=False)
+        options = {"isolation_level": "REPEATABLE READ"} if repeatable_read else {}
+        session = AsyncSession(self.engine, expire_on_commit=False, execution_options=options)
         try:
             if family_id is not None:
                 await restrict_to_family(session, family_id)

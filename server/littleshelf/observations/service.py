@@ -5,6 +5,7 @@ from sqlalchemy import insert
 from littleshelf.auth.context import MemberContext
 from littleshelf.catalog.service import Catalog
 from littleshelf.children.access import require_writable_child
+from littleshelf.database.sessions import execute_statement
 from littleshelf.inbox.service import notify_observation_created
 from littleshelf.observations.access import get_writable_observation
 from littleshelf.observations.models import Observation
@@ -27,9 +28,8 @@ async def create_observation(
         "photo_ref": None,
     }
     # This is the most frequent write, and an ORM flush takes twice the CPU time of this insert.
-    connection = await context.session.connection()
     with reject_duplicate_id(body.id):
-        await connection.execute(INSERT_OBSERVATION, values)
+        await execute_statement(context.session, INSERT_OBSERVATION, values)
     await notify_observation_created(context, observation_id=body.id, child_id=body.child_id)
     return ObservationRead.model_validate(values)
 

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import Integer, bindparam, func, or_, select
 
 from littleshelf.auth.context import MemberContext
+from littleshelf.database.sessions import execute_statement
 from littleshelf.sync.models import ChangeLogEntry, SyncEpoch
 
 
@@ -51,7 +52,7 @@ def bind_caller(context: MemberContext, **parameters: object) -> dict[str, objec
 
 
 async def get_head(context: MemberContext) -> LogHead:
-    result = await context.session.execute(SELECT_HEAD, bind_caller(context))
+    result = await execute_statement(context.session, SELECT_HEAD, bind_caller(context))
     return LogHead(*result.one())
 
 
@@ -59,8 +60,8 @@ async def list_entries_after(
     context: MemberContext, *, revision: int, limit: int
 ) -> list[LogEntry]:
     """Return the entries after `revision`, oldest first, deletions included."""
-    result = await context.session.execute(
-        SELECT_ENTRIES_AFTER, bind_caller(context, revision=revision, limit=limit)
+    result = await execute_statement(
+        context.session, SELECT_ENTRIES_AFTER, bind_caller(context, revision=revision, limit=limit)
     )
     return [LogEntry(*row) for row in result.all()]
 
@@ -69,7 +70,8 @@ async def list_live_entries(
     context: MemberContext, *, table_names: list[str], max_revision: int, limit: int
 ) -> list[LogEntry]:
     """Return the entries of existing rows up to `max_revision`, newest first."""
-    result = await context.session.execute(
+    result = await execute_statement(
+        context.session,
         SELECT_LIVE_ENTRIES,
         bind_caller(context, table_names=table_names, max_revision=max_revision, limit=limit),
     )
@@ -77,5 +79,5 @@ async def list_live_entries(
 
 
 async def count_live_entries(context: MemberContext) -> int:
-    result = await context.session.execute(COUNT_LIVE_ENTRIES, bind_caller(context))
+    result = await execute_statement(context.session, COUNT_LIVE_ENTRIES, bind_caller(context))
     return result.scalar_one()

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from littleshelf.children.models import Child
 from littleshelf.children.schemas import ChildRead
 from littleshelf.database.base import Model
+from littleshelf.database.sessions import execute_statement
 from littleshelf.families.models import Family, Member
 from littleshelf.families.schemas import FamilyRead, MemberRead
 from littleshelf.growth.models import GrowthRecord
@@ -51,7 +52,7 @@ class SyncEntity:
 
     async def load_records(self, session: AsyncSession, ids: list[UUID]) -> dict[UUID, SyncRecord]:
         """Load `ids` in one statement. `session` must be restricted to a family."""
-        result = await session.execute(self._select_by_ids, {"ids": ids})
+        result = await execute_statement(session, self._select_by_ids, {"ids": ids})
         # Pydantic validates plain dicts faster than row mappings or ORM objects.
         column_names = list(result.keys())
         rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]

@@ -25,6 +25,17 @@ async def test_failed_commit_is_not_acknowledged(family, owner, monkeypatch):
     assert parse_error(response) == UNAVAILABLE_ERROR
 
 
+async def test_repeatable_read_does_not_outlast_its_session(settings):
+    database = Database(settings.database_url, pool_size=1)
+    isolation_levels = []
+    for repeatable_read in (True, False):
+        async with database.begin(repeatable_read=repeatable_read) as session:
+            isolation_levels.append(await session.scalar(text("SHOW transaction_isolation")))
+    await database.close()
+
+    assert isolation_levels == ["repeatable read", "read committed"]
+
+
 async def test_health_check_passes_with_a_database(client):
     assert parse_json(await client.get("/health")) == {"status": "ok"}
 
