@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { Canvas } from './Canvas';
-import { Sprites } from './SpriteGroup';
+import { SpriteGroup } from './SpriteGroup';
 
 function CutoutView({ scene, style }) {
   return (
     <Canvas viewBox="-72 -108 144 108" style={style}>
-      <Sprites scene={scene} />
+      <SpriteGroup scene={scene} />
     </Canvas>
   );
 }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 import { useTheme } from '../theme';
 import { Canvas } from './Canvas';
-import { Sprites } from './SpriteGroup';
+import { SpriteGroup } from './SpriteGroup';
 import { Tabletop } from './Tabletop';
 
 function SceneView({ scene, area, style }) {
@@ -15,7 +15,7 @@ function SceneView({ scene, area, style }) {
     >
       <Circle cy={-50} r={63} fill={colors.sceneHighlight} />
       <Tabletop y={-16} depth={34} />
-      <Sprites scene={scene} />
+      <SpriteGroup scene={scene} />
     </Canvas>
   );
 }

@@ -3,7 +3,7 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { palette, useTheme } from '../theme';
 import { Canvas } from './Canvas';
 import { spotScenes } from './spotScenes';
-import { Sprites } from './SpriteGroup';
+import { SpriteGroup } from './SpriteGroup';
 
 const DEFAULT_TINT_AREA = 'practical';
 const TINT_AREA_BY_NAME = {
@@ -44,7 +44,7 @@ function SpotIllustrationView({ name, size = 200 }) {
         rx={1.75}
         fill={palette.wood.base}
       />
-      <Sprites scene={spotScenes[name]} />
+      <SpriteGroup scene={spotScenes[name]} />
     </Canvas>
   );
 }

@@ -4,9 +4,10 @@ import * as sprites from './sprites';
 
 function PlacedSprite({ placement }) {
   const { sprite } = placement;
-  const Sprite = typeof sprite === 'string' ? sprites[sprite] : sprite;
+  const isName = typeof sprite === 'string';
+  const Sprite = isName ? sprites[sprite] : sprite;
   // The server's catalog can name a sprite that this app version does not bundle.
-  if (!Sprite) {
+  if (isName && !Sprite) {
     return null;
   }
   const {
@@ -29,16 +30,12 @@ function PlacedSprite({ placement }) {
 }
 
 /**
- * Draws `scene`, a back-to-front list of placements, as an SVG group.
+ * Draws `scene`, a back-to-front list of placements, inside an Svg.
  * A placement's `sprite` is a library name or a component.
  * The origin is the center of the tabletop and y is negative upward.
  */
-export function Sprites({ scene }) {
-  return (
-    <G>
-      {scene.map((placement, index) => (
-        <PlacedSprite key={index} placement={placement} />
-      ))}
-    </G>
-  );
+export function SpriteGroup({ scene }) {
+  return scene.map((placement, index) => (
+    <PlacedSprite key={index} placement={placement} />
+  ));
 }

@@ -1,13 +1,13 @@
 import { render, screen } from '@testing-library/react-native';
 import Svg, { G, Rect, Text } from 'react-native-svg';
 import { palette } from '../theme';
-import { Sprites } from './SpriteGroup';
+import { SpriteGroup } from './SpriteGroup';
 import { Block } from './sprites';
 
 function renderSprites(...scene) {
   render(
     <Svg>
-      <Sprites scene={scene} />
+      <SpriteGroup scene={scene} />
     </Svg>,
   );
 }
@@ -24,6 +24,16 @@ test('a placement accepts a component as its sprite', () => {
   renderSprites({ sprite: Block });
 
   expect(screen.UNSAFE_getAllByType(Block)).toHaveLength(1);
+});
+
+test('an undefined component throws, so a stale import cannot go unnoticed', () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+
+  expect(() => renderSprites({ sprite: undefined })).toThrow(
+    'Element type is invalid',
+  );
+
+  consoleError.mockRestore();
 });
 
 test('a color name selects its palette entry', () => {

@@ -3,32 +3,45 @@ import { Circle, Path, Rect } from 'react-native-svg';
 import { palette, useTheme } from '../theme';
 import { Canvas } from './Canvas';
 import { Stroke } from './primitives';
-import { Sprites } from './SpriteGroup';
+import { SpriteGroup } from './SpriteGroup';
+import {
+  Ball,
+  Basket,
+  CubeTower,
+  Glass,
+  LetterCard,
+  NumberRods,
+  Pitcher,
+  PottedPlant,
+  Sponge,
+  Tray,
+  Vase,
+} from './sprites';
 import { Tabletop } from './Tabletop';
 
 const BOOKCASE_CONTENTS = [
-  { sprite: 'PottedPlant', x: -78, y: -168, scale: 1.1 },
-  { sprite: 'CubeTower', x: 2, y: -168 },
-  { sprite: 'Vase', x: 80, y: -168 },
-  { sprite: 'Pitcher', x: -82, y: -99, scale: 0.95 },
-  { sprite: 'Glass', x: -45, y: -99, scale: 0.9 },
-  { sprite: 'Sponge', x: -20, y: -100, scale: 0.85 },
-  { sprite: 'Tray', x: -58, y: -88, scale: 0.85 },
-  { sprite: 'NumberRods', x: 62, y: -88, scale: 0.88 },
-  { sprite: 'Ball', x: -82, y: -32 },
-  { sprite: 'Ball', x: -44, y: -32, scale: 0.9, color: 'green' },
-  { sprite: 'Ball', x: -62, y: -37, color: 'yellow' },
-  { sprite: 'Basket', x: -64, y: -10, scale: 1.15 },
-  { sprite: 'LetterCard', x: 20, y: -10, scale: 0.85, text: 's' },
+  { sprite: PottedPlant, x: -78, y: -168, scale: 1.1 },
+  { sprite: CubeTower, x: 2, y: -168 },
+  { sprite: Vase, x: 80, y: -168 },
+  { sprite: Pitcher, x: -82, y: -99, scale: 0.95 },
+  { sprite: Glass, x: -45, y: -99, scale: 0.9 },
+  { sprite: Sponge, x: -20, y: -100, scale: 0.85 },
+  { sprite: Tray, x: -58, y: -88, scale: 0.85 },
+  { sprite: NumberRods, x: 62, y: -88, scale: 0.88 },
+  { sprite: Ball, x: -82, y: -32 },
+  { sprite: Ball, x: -44, y: -32, scale: 0.9, color: 'green' },
+  { sprite: Ball, x: -62, y: -37, color: 'yellow' },
+  { sprite: Basket, x: -64, y: -10, scale: 1.15 },
+  { sprite: LetterCard, x: 20, y: -10, scale: 0.85, text: 's' },
   {
-    sprite: 'LetterCard',
+    sprite: LetterCard,
     x: 57,
     y: -10,
     scale: 0.85,
     text: 'o',
     color: 'blue',
   },
-  { sprite: 'LetterCard', x: 94, y: -10, scale: 0.85, text: 'm' },
+  { sprite: LetterCard, x: 94, y: -10, scale: 0.85, text: 'm' },
 ];
 
 function WelcomeSceneView({ style }) {
@@ -57,7 +70,7 @@ function WelcomeSceneView({ style }) {
         stroke={palette.wood.base}
         width={7}
       />
-      <Sprites scene={BOOKCASE_CONTENTS} />
+      <SpriteGroup scene={BOOKCASE_CONTENTS} />
     </Canvas>
   );
 }

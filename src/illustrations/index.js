@@ -1,5 +1,5 @@
 export { Cutout } from './Cutout';
 export { Scene } from './Scene';
 export { SpotIllustration } from './SpotIllustration';
-export { Sprites } from './SpriteGroup';
+export { SpriteGroup } from './SpriteGroup';
 export { WelcomeScene } from './WelcomeScene';

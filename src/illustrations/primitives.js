@@ -3,17 +3,15 @@ import { Circle, Path, Rect } from 'react-native-svg';
 const SHADE_WIDTH_RATIO = 0.26;
 const MAX_SHADE_WIDTH = 11;
 
+export const roundStroke = {
+  fill: 'none',
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+};
+
 /** An unfilled path with round caps and joins. */
 export function Stroke({ width, ...pathProps }) {
-  return (
-    <Path
-      fill="none"
-      strokeWidth={width}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      {...pathProps}
-    />
-  );
+  return <Path {...roundStroke} strokeWidth={width} {...pathProps} />;
 }
 
 /** Equal dots at `points` ("x,y x,y"), drawn as one path so that they cost one native view. */

@@ -1,12 +1,13 @@
 import { Circle } from 'react-native-svg';
+import { Sun, ToyCat, ToyPig } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
+import { createArea, splitArea } from '../geometry';
+import { Letter } from '../handwriting';
 import {
   Card,
   feltColors,
-  Letter,
   lightenColor,
   mixColors,
   paleWood,
@@ -128,10 +129,10 @@ export const definition = {
   id: 'build-short-words',
   kind: 'letters',
   Engine: ShapeFitEngine,
-  thumbnail: [{ sprite: 'ToyCat', y: -56, scale: 0.76 }, { sprite: Thumbnail }],
+  thumbnail: [{ sprite: ToyCat, y: -56, scale: 0.76 }, { sprite: Thumbnail }],
   parts: [
-    createPart('cat', 's', { sprite: 'ToyCat', height: 66, scale: 1.6 }),
-    createPart('sun', 't', { sprite: 'Sun', height: 44, scale: 2.5 }),
-    createPart('pig', 'u', { sprite: 'ToyPig', height: 50, scale: 1.8 }),
+    createPart('cat', 's', { sprite: ToyCat, height: 66, scale: 1.6 }),
+    createPart('sun', 't', { sprite: Sun, height: 44, scale: 2.5 }),
+    createPart('pig', 'u', { sprite: ToyPig, height: 50, scale: 1.8 }),
   ],
 };

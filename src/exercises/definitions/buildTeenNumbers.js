@@ -2,10 +2,9 @@ import { Circle } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
-import { jitterPoints } from '../drawing';
 import { CountEngine } from '../engines/count/CountEngine';
 import { createSupply } from '../engines/count/countState';
+import { createArea, jitterPoints, splitArea } from '../geometry';
 import {
   Card,
   feltColors,

@@ -2,8 +2,8 @@ import { Path, Rect } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea, toRectProps } from '../drag';
 import { PatternEngine } from '../engines/pattern/PatternEngine';
+import { createArea, splitArea, toRectProps } from '../geometry';
 import { feltColors, mixColors, Positioned, Tray } from '../materials';
 
 const { colors, strip, weavingGap } = strings.materials;

@@ -7,8 +7,8 @@ import {
 } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea, toRectProps } from '../drag';
 import { PatternEngine } from '../engines/pattern/PatternEngine';
+import { createArea, splitArea, toRectProps } from '../geometry';
 import { feltColors, Positioned, Rug, Slab, Tray } from '../materials';
 
 const { names } = strings.materials;

@@ -1,3 +1,4 @@
+import { Drum, MusicNotes } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { InstrumentEngine } from '../engines/instrument/InstrumentEngine';
@@ -9,9 +10,9 @@ export const definition = {
   kind: 'music',
   Engine: InstrumentEngine,
   thumbnail: [
-    { sprite: 'Drum', x: -30, scale: 1.4, color: 'red' },
-    { sprite: 'Drum', x: 40, color: 'blue' },
-    { sprite: 'MusicNotes', x: 22, y: -58 },
+    { sprite: Drum, x: -30, scale: 1.4, color: 'red' },
+    { sprite: Drum, x: 40, color: 'blue' },
+    { sprite: MusicNotes, x: 22, y: -58 },
   ],
   parts: [
     {

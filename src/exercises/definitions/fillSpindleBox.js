@@ -1,10 +1,9 @@
 import { Path } from 'react-native-svg';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
-import { getNoise } from '../drawing';
 import { CountEngine } from '../engines/count/CountEngine';
 import { createSupply } from '../engines/count/countState';
+import { createArea, getNoise, splitArea } from '../geometry';
 import {
   feltColors,
   mixColors,

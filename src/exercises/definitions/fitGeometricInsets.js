@@ -2,8 +2,8 @@ import { Circle, Path } from 'react-native-svg';
 import { ShadedCircle } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
+import { createArea, splitArea } from '../geometry';
 import { Positioned, Slab, Tray } from '../materials';
 
 const { names, frameOf } = strings.materials;

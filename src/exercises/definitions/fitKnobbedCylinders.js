@@ -2,8 +2,8 @@ import { Ellipse, Path, Rect } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea, toRectProps } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
+import { createArea, splitArea, toRectProps } from '../geometry';
 import {
   feltColors,
   mixColors,

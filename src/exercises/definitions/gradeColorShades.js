@@ -2,9 +2,9 @@ import { Circle } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { OrderEngine } from '../engines/order/OrderEngine';
 import { createStack } from '../engines/order/orderState';
+import { createArea, splitArea } from '../geometry';
 import { feltColors, mixColors, Positioned, Rug, Tray } from '../materials';
 import { ColorTablet } from './drawings/ColorTablet';
 

@@ -2,8 +2,8 @@ import { Path } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
+import { createArea } from '../geometry';
 import { feltColors, lightenColor, Positioned, Rug, Tray } from '../materials';
 
 const { names } = strings.materials;

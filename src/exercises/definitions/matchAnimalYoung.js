@@ -1,6 +1,7 @@
+import { Horse } from '../../illustrations/sprites';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { PairMatchEngine } from '../engines/pairMatch/PairMatchEngine';
+import { createArea, splitArea } from '../geometry';
 import { Clipped, feltColors, Positioned, Slab } from '../materials';
 import { animalScenes } from './drawings/animalScenes';
 import { Foal } from './drawings/youngAnimals';
@@ -35,7 +36,7 @@ export const definition = {
   kind: 'matching',
   Engine: PairMatchEngine,
   thumbnail: [
-    { sprite: 'Horse', x: -24, scale: 1.3 },
+    { sprite: Horse, x: -24, scale: 1.3 },
     { sprite: Foal, x: 42, flipped: true },
   ],
   parts: [

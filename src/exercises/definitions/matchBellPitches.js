@@ -1,7 +1,7 @@
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { PairMatchEngine } from '../engines/pairMatch/PairMatchEngine';
+import { createArea, splitArea } from '../geometry';
 import {
   feltColors,
   mixColors,

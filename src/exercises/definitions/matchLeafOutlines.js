@@ -2,8 +2,8 @@ import { Path } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { PairMatchEngine } from '../engines/pairMatch/PairMatchEngine';
+import { createArea, splitArea } from '../geometry';
 import { Card, feltColors, mixColors, Positioned, Tray } from '../materials';
 
 const { names, outlineOf } = strings.materials;

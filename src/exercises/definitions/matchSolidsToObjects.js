@@ -1,8 +1,8 @@
 import { Ellipse } from 'react-native-svg';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { PairMatchEngine } from '../engines/pairMatch/PairMatchEngine';
+import { createArea, splitArea } from '../geometry';
 import { lightenColor, Positioned, Recess, Slab, Tray } from '../materials';
 import { householdObjects, Solid, SolidSilhouette } from './drawings/solids';
 

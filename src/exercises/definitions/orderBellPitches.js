@@ -1,10 +1,11 @@
-import { Sprites } from '../../illustrations';
+import { SpriteGroup } from '../../illustrations';
 import { ShadedRect } from '../../illustrations/primitives';
+import { MusicNote } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { OrderEngine } from '../engines/order/OrderEngine';
 import { createSlots } from '../engines/order/orderState';
+import { createArea, splitArea } from '../geometry';
 import { feltColors, lightenColor, Positioned, Slab } from '../materials';
 import { bellSounds } from '../sounds';
 import { createBellAppearance, StandBell } from './drawings/StandBell';
@@ -70,18 +71,18 @@ export const definition = {
             color={lightenColor(palette.violet, 0.35)}
             thickness={3}
           />
-          <Sprites
+          <SpriteGroup
             scene={[
-              { sprite: 'MusicNote', x: 40, y: 112, color: 'cream' },
+              { sprite: MusicNote, x: 40, y: 112, color: 'cream' },
               {
-                sprite: 'MusicNote',
+                sprite: MusicNote,
                 x: 100,
                 y: 84,
                 scale: 0.85,
                 color: 'cream',
               },
               {
-                sprite: 'MusicNote',
+                sprite: MusicNote,
                 x: 160,
                 y: 56,
                 scale: 0.7,

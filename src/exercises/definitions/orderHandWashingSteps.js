@@ -1,5 +1,6 @@
 import { Path, Rect } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
+import { Bubbles, SoapBar } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { OrderEngine } from '../engines/order/OrderEngine';
 import { lightenColor, Positioned } from '../materials';
@@ -42,8 +43,8 @@ export const definition = {
   Engine: OrderEngine,
   thumbnail: [
     { sprite: Thumbnail },
-    { sprite: 'SoapBar', x: 42, scale: 1.2 },
-    { sprite: 'Bubbles', x: 42, y: -24, scale: 1.2 },
+    { sprite: SoapBar, x: 42, scale: 1.2 },
+    { sprite: Bubbles, x: 42, y: -24, scale: 1.2 },
   ],
   parts: [
     createSequencePart({

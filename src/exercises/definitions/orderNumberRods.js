@@ -1,8 +1,8 @@
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { OrderEngine } from '../engines/order/OrderEngine';
 import { createStack } from '../engines/order/orderState';
+import { createArea, splitArea } from '../geometry';
 import { feltColors, Positioned, Rug, Slab } from '../materials';
 
 const STAIR = { left: 20, top: 12, height: 180 };

@@ -1,7 +1,7 @@
 import { Path, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
-import { createArea } from '../drag';
 import { OrderEngine } from '../engines/order/OrderEngine';
+import { createArea } from '../geometry';
 import { feltColors, lightenColor, Positioned, Slab } from '../materials';
 import { peaStages } from './drawings/peaStages';
 import { createSequencePart } from './drawings/pictureSequence';

@@ -1,4 +1,5 @@
 import { Path } from 'react-native-svg';
+import { Jar, Pitcher, RiceHeap } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
 import {
@@ -22,11 +23,11 @@ export const definition = {
   kind: 'practical',
   Engine: PourEngine,
   thumbnail: [
-    { sprite: 'Pitcher', x: -32, scale: 1.15, color: 'red' },
-    { sprite: 'RiceHeap', x: 28, y: -2 },
-    { sprite: 'RiceHeap', x: 28, y: -72 },
+    { sprite: Pitcher, x: -32, scale: 1.15, color: 'red' },
+    { sprite: RiceHeap, x: 28, y: -2 },
+    { sprite: RiceHeap, x: 28, y: -72 },
     { sprite: Funnel, x: 28, y: -36 },
-    { sprite: 'Jar', x: 28, scale: 1.2 },
+    { sprite: Jar, x: 28, scale: 1.2 },
   ],
   parts: [
     {

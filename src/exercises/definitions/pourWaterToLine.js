@@ -1,3 +1,4 @@
+import { ClearPitcher, Glass, TapeMark } from '../../illustrations/sprites';
 import { strings } from '../../translations';
 import {
   GLASS_RIM_Y,
@@ -12,13 +13,13 @@ export const definition = {
   kind: 'practical',
   Engine: PourEngine,
   thumbnail: [
-    { sprite: 'ClearPitcher', x: -42, scale: 1.1 },
-    { sprite: 'Glass', x: -2 },
-    { sprite: 'TapeMark', x: -2, y: -18, scale: 0.8 },
-    { sprite: 'Glass', x: 27 },
-    { sprite: 'TapeMark', x: 27, y: -24, scale: 0.8 },
-    { sprite: 'Glass', x: 56 },
-    { sprite: 'TapeMark', x: 56, y: -18, scale: 0.8 },
+    { sprite: ClearPitcher, x: -42, scale: 1.1 },
+    { sprite: Glass, x: -2 },
+    { sprite: TapeMark, x: -2, y: -18, scale: 0.8 },
+    { sprite: Glass, x: 27 },
+    { sprite: TapeMark, x: 27, y: -24, scale: 0.8 },
+    { sprite: Glass, x: 56 },
+    { sprite: TapeMark, x: 56, y: -18, scale: 0.8 },
   ],
   parts: [
     {

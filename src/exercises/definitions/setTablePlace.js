@@ -2,9 +2,10 @@ import { Path } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, expandToTouchTarget } from '../drag';
+import { expandToTouchTarget } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
 import { getAskewPose } from '../engines/shapeFit/shapeFitState';
+import { createArea } from '../geometry';
 import { Positioned, Rug, Tray } from '../materials';
 import { tableware } from './drawings/placeSetting';
 

@@ -1,11 +1,22 @@
+import {
+  Bus,
+  CrescentMoon,
+  HorseshoeMagnet,
+  Mitten,
+  Snail,
+  Sock,
+  Sparrow,
+  StripedBall,
+  Sun,
+} from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { SortEngine } from '../engines/sort/SortEngine';
+import { createArea, splitArea } from '../geometry';
+import { Letter } from '../handwriting';
 import {
   Card,
   feltColors,
-  Letter,
   Picture,
   Positioned,
   Slab,
@@ -17,19 +28,19 @@ const { letter, names } = strings.materials;
 const CARD = { width: 144, height: 104 };
 const PICTURES = {
   m: {
-    moon: { sprite: 'CrescentMoon', height: 38, scale: 2.1 },
-    mitten: { sprite: 'Mitten', height: 41, scale: 2 },
-    magnet: { sprite: 'HorseshoeMagnet', height: 66, scale: 1.2 },
+    moon: { sprite: CrescentMoon, height: 38, scale: 2.1 },
+    mitten: { sprite: Mitten, height: 41, scale: 2 },
+    magnet: { sprite: HorseshoeMagnet, height: 66, scale: 1.2 },
   },
   s: {
-    sun: { sprite: 'Sun', height: 44, scale: 2 },
-    sock: { sprite: 'Sock', height: 46, scale: 1.8 },
-    snail: { sprite: 'Snail', height: 38, scale: 1.6 },
+    sun: { sprite: Sun, height: 44, scale: 2 },
+    sock: { sprite: Sock, height: 46, scale: 1.8 },
+    snail: { sprite: Snail, height: 38, scale: 1.6 },
   },
   b: {
-    ball: { sprite: 'StripedBall', height: 36, scale: 2.1 },
-    bus: { sprite: 'Bus', height: 25, scale: 2.5 },
-    bird: { sprite: 'Sparrow', height: 37, scale: 1.8 },
+    ball: { sprite: StripedBall, height: 36, scale: 2.1 },
+    bus: { sprite: Bus, height: 25, scale: 2.5 },
+    bird: { sprite: Sparrow, height: 37, scale: 1.8 },
   },
 };
 const SYMBOLS = Object.keys(PICTURES);

@@ -1,8 +1,8 @@
 import { G } from 'react-native-svg';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { SortEngine } from '../engines/sort/SortEngine';
+import { createArea, splitArea } from '../geometry';
 import {
   Card,
   feltColors,

@@ -1,10 +1,19 @@
 import { Rect } from 'react-native-svg';
-import { Sprites } from '../../illustrations';
+import { SpriteGroup } from '../../illustrations';
 import { Dots, ShadedRect, Stroke } from '../../illustrations/primitives';
+import {
+  AirSwirl,
+  Bicycle,
+  Bus,
+  GrassTuft,
+  ToyCar,
+  ToyShip,
+  Tractor,
+} from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea, toRectProps } from '../drag';
 import { SortEngine } from '../engines/sort/SortEngine';
+import { createArea, splitArea, toRectProps } from '../geometry';
 import {
   Card,
   feltColors,
@@ -47,7 +56,7 @@ function ElementJar({ element }) {
         color={lightenColor(palette.water, 0.6)}
       />
       {element === 'air' ? (
-        <Sprites scene={[{ sprite: 'AirSwirl', y: -14, scale: 1.3 }]} />
+        <SpriteGroup scene={[{ sprite: AirSwirl, y: -14, scale: 1.3 }]} />
       ) : (
         <ShadedRect
           x={-23}
@@ -65,7 +74,7 @@ function ElementJar({ element }) {
             fill={palette.walnut.shade}
             diameter={5}
           />
-          <Sprites scene={[{ sprite: 'GrassTuft', y: -42, scale: 0.6 }]} />
+          <SpriteGroup scene={[{ sprite: GrassTuft, y: -42, scale: 0.6 }]} />
         </>
       )}
       {element === 'water' && (
@@ -161,8 +170,8 @@ export const definition = {
   Engine: SortEngine,
   thumbnail: [
     { sprite: Thumbnail },
-    { sprite: 'ToyCar', x: -45, y: -54, scale: 0.62 },
-    { sprite: 'ToyShip', y: -54, scale: 0.56 },
+    { sprite: ToyCar, x: -45, y: -54, scale: 0.62 },
+    { sprite: ToyShip, y: -54, scale: 0.56 },
     { sprite: HotAirBalloon, x: 45, y: -58, scale: 0.85 },
   ],
   parts: [
@@ -170,15 +179,15 @@ export const definition = {
       {
         name: 'car',
         element: 'land',
-        sprite: 'ToyCar',
+        sprite: ToyCar,
         height: 38,
         scale: 1.15,
       },
-      { name: 'bus', element: 'land', sprite: 'Bus', height: 24, scale: 1.8 },
+      { name: 'bus', element: 'land', sprite: Bus, height: 24, scale: 1.8 },
       {
         name: 'sailboat',
         element: 'water',
-        sprite: 'ToyShip',
+        sprite: ToyShip,
         height: 75,
         scale: 0.69,
       },
@@ -208,14 +217,14 @@ export const definition = {
       {
         name: 'tractor',
         element: 'land',
-        sprite: 'Tractor',
+        sprite: Tractor,
         height: 28,
         scale: 1.7,
       },
       {
         name: 'bicycle',
         element: 'land',
-        sprite: 'Bicycle',
+        sprite: Bicycle,
         height: 25,
         scale: 1.8,
       },

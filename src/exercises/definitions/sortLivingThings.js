@@ -1,10 +1,18 @@
 import { Ellipse, Path } from 'react-native-svg';
 import { Stroke } from '../../illustrations/primitives';
+import {
+  Butterfly,
+  Chair,
+  Key,
+  Snail,
+  Sparrow,
+  Stone,
+  StripedBall,
+} from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
-import { getNoise } from '../drawing';
 import { SortEngine } from '../engines/sort/SortEngine';
+import { createArea, getNoise, splitArea } from '../geometry';
 import {
   Card,
   lightenColor,
@@ -54,20 +62,20 @@ const CATEGORIES = {
     color: palette.green,
     emblem: { sprite: Sprout, height: 40, scale: 1 },
     pictures: {
-      snail: { sprite: 'Snail', height: 38, scale: 1 },
+      snail: { sprite: Snail, height: 38, scale: 1 },
       fern: { sprite: Fern, height: 50, scale: 1.08 },
-      bird: { sprite: 'Sparrow', height: 37, scale: 1.12 },
-      butterfly: { sprite: 'Butterfly', height: 38, scale: 1.2 },
+      bird: { sprite: Sparrow, height: 37, scale: 1.12 },
+      butterfly: { sprite: Butterfly, height: 38, scale: 1.2 },
     },
   },
   nonliving: {
     color: palette.steel,
-    emblem: { sprite: 'Stone', height: 27, scale: 0.9 },
+    emblem: { sprite: Stone, height: 27, scale: 0.9 },
     pictures: {
-      key: { sprite: 'Key', height: 46, scale: 1.2 },
-      stone: { sprite: 'Stone', height: 27, scale: 1.15 },
-      chair: { sprite: 'Chair', height: 60, scale: 0.95 },
-      ball: { sprite: 'StripedBall', height: 36, scale: 1.35 },
+      key: { sprite: Key, height: 46, scale: 1.2 },
+      stone: { sprite: Stone, height: 27, scale: 1.15 },
+      chair: { sprite: Chair, height: 60, scale: 0.95 },
+      ball: { sprite: StripedBall, height: 36, scale: 1.35 },
     },
   },
 };
@@ -91,9 +99,9 @@ export const definition = {
   Engine: SortEngine,
   thumbnail: [
     { sprite: Fern, x: -22, y: -10, scale: 1.6 },
-    { sprite: 'Snail', x: -32 },
-    { sprite: 'Stone', x: 42 },
-    { sprite: 'Key', x: 42, y: -25, rotation: 12 },
+    { sprite: Snail, x: -32 },
+    { sprite: Stone, x: 42 },
+    { sprite: Key, x: 42, y: -25, rotation: 12 },
   ],
   parts: [
     {

@@ -1,10 +1,11 @@
 import { Rect } from 'react-native-svg';
-import { Sprites } from '../../illustrations';
+import { SpriteGroup } from '../../illustrations';
 import { Stroke } from '../../illustrations/primitives';
+import { SoundShaker, SoundWaves } from '../../illustrations/sprites';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, splitArea } from '../drag';
 import { SortEngine } from '../engines/sort/SortEngine';
+import { createArea, splitArea } from '../geometry';
 import { feltColors, lightenColor, Positioned, Rug, Tray } from '../materials';
 import { shakerSounds } from '../sounds';
 
@@ -36,7 +37,9 @@ function createShaker(id, volume, color) {
     width: 36,
     height: 72,
     drawing: (
-      <Sprites scene={[{ sprite: 'SoundShaker', y: 36, scale: 1.3, color }]} />
+      <SpriteGroup
+        scene={[{ sprite: SoundShaker, y: 36, scale: 1.3, color }]}
+      />
     ),
     silhouette: <Rect x={-15} y={-36} width={31} height={72} rx={4} />,
   };
@@ -61,9 +64,9 @@ export const definition = {
   kind: 'music',
   Engine: SortEngine,
   thumbnail: [
-    { sprite: 'SoundShaker', x: -40, scale: 1.3, color: 'blue' },
-    { sprite: 'SoundShaker', x: 4, y: -3, scale: 1.3, rotation: 12 },
-    { sprite: 'SoundWaves', x: 50, y: -30, scale: 1.5 },
+    { sprite: SoundShaker, x: -40, scale: 1.3, color: 'blue' },
+    { sprite: SoundShaker, x: 4, y: -3, scale: 1.3, rotation: 12 },
+    { sprite: SoundWaves, x: 50, y: -30, scale: 1.5 },
   ],
   parts: [
     {

@@ -2,10 +2,9 @@ import { Rect } from 'react-native-svg';
 import { ShadedRect, Stroke } from '../../illustrations/primitives';
 import { palette } from '../../theme';
 import { strings } from '../../translations';
-import { createArea, toRectProps } from '../drag';
-import { getNoise } from '../drawing';
 import { OrderEngine } from '../engines/order/OrderEngine';
 import { createStack } from '../engines/order/orderState';
+import { createArea, getNoise, toRectProps } from '../geometry';
 import { feltColors, Positioned, Rug, Slab } from '../materials';
 
 const TOWER = { x: 60, baseY: 384 };

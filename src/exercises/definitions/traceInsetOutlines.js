@@ -1,6 +1,7 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
+import { Stroke } from '../../illustrations/primitives';
+import { Pencil } from '../../illustrations/sprites';
 import { palette } from '../../theme';
-import { roundStroke } from '../drawing';
 import { insetOutlines } from '../engines/trace/insetOutlines';
 import { createInsetMaterial } from '../engines/trace/materials/inset';
 import { TraceEngine } from '../engines/trace/TraceEngine';
@@ -43,13 +44,7 @@ function LayeredDesign() {
         fill={palette.cream.base}
       />
       {LAYERS.map(({ id, color, outline }) => (
-        <Path
-          key={id}
-          d={outline}
-          {...roundStroke}
-          stroke={color.base}
-          strokeWidth={11}
-        />
+        <Stroke key={id} d={outline} stroke={color.base} width={11} />
       ))}
     </G>
   );
@@ -61,9 +56,9 @@ export const definition = {
   Engine: TraceEngine,
   thumbnail: [
     { sprite: LayeredDesign, x: -16 },
-    { sprite: 'Pencil', x: 40, color: 'red' },
-    { sprite: 'Pencil', x: 50, color: 'green' },
-    { sprite: 'Pencil', x: 60, color: 'violet' },
+    { sprite: Pencil, x: 40, color: 'red' },
+    { sprite: Pencil, x: 50, color: 'green' },
+    { sprite: Pencil, x: 60, color: 'violet' },
   ],
   parts: LAYERS.map(({ id, color, outline }, index) => ({
     id,

@@ -1,10 +1,12 @@
 import { chalk } from '../engines/trace/materials/chalk';
-import { Bus, Fish, Goat, Octopus } from '../engines/trace/pictures';
 import { TraceEngine } from '../engines/trace/TraceEngine';
 import {
   createBoardSprite,
   createLetterParts,
 } from '../engines/trace/traceParts';
+import { Goat } from './drawings/mammals';
+import { SchoolBus } from './drawings/roadVehicles';
+import { Fish, Octopus } from './drawings/smallAnimals';
 
 const TracedBoard = createBoardSprite(chalk);
 
@@ -17,7 +19,7 @@ export const definition = {
     { sprite: Goat, x: 43, y: 4, scale: 0.6, flipped: true },
   ],
   parts: createLetterParts(chalk, {
-    b: { sprite: Bus },
+    b: { sprite: SchoolBus },
     f: { sprite: Fish },
     o: { sprite: Octopus },
     g: { sprite: Goat },

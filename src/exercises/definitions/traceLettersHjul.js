@@ -1,10 +1,11 @@
+import { MapleLeaf, Pitcher, SunHat } from '../../illustrations/sprites';
 import { slate } from '../engines/trace/materials/slate';
-import { Umbrella } from '../engines/trace/pictures';
 import { TraceEngine } from '../engines/trace/TraceEngine';
 import {
   createBoardSprite,
   createLetterParts,
 } from '../engines/trace/traceParts';
+import { Umbrella } from './drawings/everydayObjects';
 
 const TracedBoard = createBoardSprite(slate);
 
@@ -17,9 +18,9 @@ export const definition = {
     { sprite: Umbrella, x: 30, scale: 0.62, rotation: 16 },
   ],
   parts: createLetterParts(slate, {
-    h: { sprite: 'SunHat', scale: 2.2 },
-    j: { sprite: 'Pitcher', scale: 1.6 },
+    h: { sprite: SunHat, scale: 2.2 },
+    j: { sprite: Pitcher, scale: 1.6 },
     u: { sprite: Umbrella },
-    l: { sprite: 'MapleLeaf', scale: 1.6, color: 'green' },
+    l: { sprite: MapleLeaf, scale: 1.6, color: 'green' },
   }),
 };

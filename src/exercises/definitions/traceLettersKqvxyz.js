@@ -1,16 +1,13 @@
+import { CardboardBox } from '../../illustrations/sprites';
 import { clay } from '../engines/trace/materials/clay';
-import {
-  Kite,
-  PatchworkQuilt,
-  Van,
-  Yak,
-  Zebra,
-} from '../engines/trace/pictures';
 import { TraceEngine } from '../engines/trace/TraceEngine';
 import {
   createBoardSprite,
   createLetterParts,
 } from '../engines/trace/traceParts';
+import { Kite, PatchworkQuilt } from './drawings/everydayObjects';
+import { Yak, Zebra } from './drawings/mammals';
+import { Van } from './drawings/roadVehicles';
 
 const TracedBoard = createBoardSprite(clay);
 
@@ -26,7 +23,7 @@ export const definition = {
     k: { sprite: Kite },
     q: { sprite: PatchworkQuilt },
     v: { sprite: Van },
-    x: { sprite: 'CardboardBox', scale: 1.4 },
+    x: { sprite: CardboardBox, scale: 1.4 },
     y: { sprite: Yak },
     z: { sprite: Zebra },
   }),

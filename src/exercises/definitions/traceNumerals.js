@@ -1,7 +1,7 @@
 import { sandpaper } from '../engines/trace/materials/sandpaper';
-import { CountingBeads } from '../engines/trace/pictures';
 import { TraceEngine } from '../engines/trace/TraceEngine';
 import { createBoardSprite } from '../engines/trace/traceParts';
+import { CountingBeads } from './drawings/CountingBeads';
 
 const TracedBoard = createBoardSprite(sandpaper);
 

@@ -1,3 +1,4 @@
+import { Bubbles, Squeegee, Window } from '../../illustrations/sprites';
 import { strings } from '../../translations';
 import { PANE, soapyWindow } from '../engines/wipe/materials/soapyWindow';
 import { WipeEngine } from '../engines/wipe/WipeEngine';
@@ -8,10 +9,10 @@ export const definition = {
   kind: 'practical',
   Engine: WipeEngine,
   thumbnail: [
-    { sprite: 'Window', x: -14, y: -4, scale: 1.1 },
-    { sprite: 'Bubbles', x: -28, y: -20, scale: 1.1 },
-    { sprite: 'Bubbles', x: 4, y: -48 },
-    { sprite: 'Squeegee', x: 47, scale: 0.85 },
+    { sprite: Window, x: -14, y: -4, scale: 1.1 },
+    { sprite: Bubbles, x: -28, y: -20, scale: 1.1 },
+    { sprite: Bubbles, x: 4, y: -48 },
+    { sprite: Squeegee, x: 47, scale: 0.85 },
   ],
   parts: [
     {

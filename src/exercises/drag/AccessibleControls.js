@@ -1,6 +1,6 @@
 import { strings } from '../../translations';
-import { AccessibleRegion } from '../drawing';
-import { toRectProps } from './geometry';
+import { toRectProps } from '../geometry';
+import { AccessibleRegion } from '../stage';
 import { getPlacedPieces, SUPPLY_ID } from './placements';
 
 /** Exposes tap, then tap, to screen readers. A pile exposes only its top piece. */

@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { G, Rect } from 'react-native-svg';
 import { palette } from '../../theme';
+import { toRectProps } from '../geometry';
 import { useStageScale } from '../stage';
-import { toRectProps } from './geometry';
 
 /** Space in stage units around a piece for strokes and edges that exceed its size. */
 const PADDING = 8;

@@ -1,6 +1,6 @@
 import { Rect } from 'react-native-svg';
 import { palette } from '../../theme';
-import { toRectProps } from './geometry';
+import { toRectProps } from '../geometry';
 
 /** A dashed recess that marks where a piece can go. */
 export function EmptySlot({ area }) {

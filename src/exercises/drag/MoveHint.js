@@ -7,7 +7,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { TouchMarker } from '../drawing';
+import { TouchMarker } from '../stage';
 
 const DELAY_MS = 1500;
 const DURATION_MS = 2800;

@@ -1,4 +1,5 @@
-import { expandToTouchTarget, getBounds } from './geometry';
+import { getBounds } from '../geometry';
+import { expandToTouchTarget } from './hitTesting';
 import { findTarget, SUPPLY_ID } from './placements';
 
 /**

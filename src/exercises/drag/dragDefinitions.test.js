@@ -1,8 +1,7 @@
 import { minTouchTarget } from '../../theme';
-import { getDistance } from '../drawing/geometry';
+import { getBounds, getDistance, toRectProps } from '../geometry';
 import { exerciseSummaries, loadExercise } from '../registry';
 import { STAGE_HEIGHT, STAGE_WIDTH } from '../stage';
-import { getBounds, toRectProps } from './geometry';
 import { findDestinationId } from './hitTesting';
 import { createBoardState } from './placements';
 

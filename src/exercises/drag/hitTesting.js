@@ -1,9 +1,17 @@
-import { getDistance } from '../drawing/geometry';
-import { getDistanceToArea } from './geometry';
+import { minTouchTarget } from '../../theme';
+import { getDistance, getDistanceToArea } from '../geometry';
 import { SUPPLY_ID } from './placements';
 
 /** Distance in stage units by which a drop or tap may miss a target. */
 const DROP_MARGIN = 24;
+
+export function expandToTouchTarget(area) {
+  return {
+    ...area,
+    width: Math.max(area.width, minTouchTarget.child),
+    height: Math.max(area.height, minTouchTarget.child),
+  };
+}
 
 /** Returns the item whose `area` is nearest to `point`: by edge, then by center, then the last. */
 function findNearest(items, point) {

@@ -1,9 +1,4 @@
 export { DragSurface } from './DragSurface';
 export { EmptySlot } from './EmptySlot';
-export {
-  createArea,
-  expandToTouchTarget,
-  splitArea,
-  toRectProps,
-} from './geometry';
+export { expandToTouchTarget } from './hitTesting';
 export { useDragBoard } from './useDragBoard';

@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { ClipPath, Defs, G, Rect } from 'react-native-svg';
-import { toRectProps } from '../drag/geometry';
+import { toRectProps } from '../geometry';
 
 /** Crops `children` to `area`. */
 export function Clipped({ area, radius = 0, children }) {

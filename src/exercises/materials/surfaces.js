@@ -1,6 +1,6 @@
 import { Rect } from 'react-native-svg';
 import { palette } from '../../theme';
-import { toRectProps } from '../drag/geometry';
+import { toRectProps } from '../geometry';
 import { paleWood } from './colorMixing';
 
 /** A board seen from above, with its front edge in shade. */

@@ -1,17 +1,10 @@
-import { Text } from 'react-native-svg';
-import { Sprites } from '../../illustrations';
-import { fontFamilies, palette } from '../../theme';
-import { Glyph } from '../engines/trace/Glyph';
-
-/** A letter in the form that the tracing exercises teach, centered on its x-height. */
-export function Letter({ symbol, xHeight, ...glyphProps }) {
-  const scale = xHeight / 100;
-  return <Glyph symbol={symbol} size={165 * scale} {...glyphProps} />;
-}
+import { SpriteGroup } from '../../illustrations';
+import { Lettering } from '../../illustrations/cardPrimitives';
+import { palette } from '../../theme';
 
 /** A sprite that stands `height` tall, drawn at `scale` and centered on the origin. */
 export function Picture({ sprite, height, scale }) {
-  return <Sprites scene={[{ sprite, y: (height * scale) / 2, scale }]} />;
+  return <SpriteGroup scene={[{ sprite, y: (height * scale) / 2, scale }]} />;
 }
 
 /** `value` in digits, centered on `x` and `y`. */
@@ -23,15 +16,8 @@ export function Numeral({
   fill = palette.charcoal.base,
 }) {
   return (
-    <Text
-      x={x}
-      y={y + fontSize * 0.35}
-      fontSize={fontSize}
-      fontFamily={fontFamilies.semibold}
-      textAnchor="middle"
-      fill={fill}
-    >
+    <Lettering x={x} y={y + fontSize * 0.35} fontSize={fontSize} fill={fill}>
       {String(value)}
-    </Text>
+    </Lettering>
   );
 }

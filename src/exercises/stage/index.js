@@ -1,3 +1,6 @@
+export { AccessibleRegion } from './AccessibleRegion';
+export { DerivedPath } from './DerivedPath';
+export { MovingDrawing } from './MovingDrawing';
 export {
   Stage,
   STAGE_HEIGHT,
@@ -6,4 +9,5 @@ export {
   StageTouchArea,
   useStageScale,
 } from './Stage';
+export { TouchMarker } from './TouchMarker';
 export { usePointerTracking } from './usePointerTracking';

@@ -1,5 +1,5 @@
 import { Rect } from 'react-native-svg';
-import { toRectProps } from '../../drag';
+import { toRectProps } from '../../geometry';
 import { Slab } from '../../materials';
 
 const GRIP_HEIGHT = 12;

@@ -1,6 +1,6 @@
 import { Dots } from '../../../illustrations/primitives';
 import { palette } from '../../../theme';
-import { splitArea } from '../../drag';
+import { splitArea } from '../../geometry';
 
 function getBeadPoints(
   { columnCount = 1, rowCount = 1, diameter },

@@ -1,6 +1,7 @@
 import { Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../illustrations';
+import { SpriteGroup } from '../../../illustrations';
 import { Dots, Stroke } from '../../../illustrations/primitives';
+import { Cow, Duck, Horse, Sheep } from '../../../illustrations/sprites';
 import { palette } from '../../../theme';
 import { feltColors, lightenColor } from '../../materials';
 import { Calf, Foal, Lamb } from './youngAnimals';
@@ -31,9 +32,9 @@ export const animalScenes = {
           stroke={palette.wood.base}
           width={5}
         />
-        <Sprites
+        <SpriteGroup
           scene={[
-            { sprite: 'Horse', x: 60, y: 82, scale: 1.14 },
+            { sprite: Horse, x: 60, y: 82, scale: 1.14 },
             { sprite: Foal, x: 158, y: 82, scale: 1.1, flipped: true },
           ]}
         />
@@ -51,9 +52,9 @@ export const animalScenes = {
           fill={palette.yellow.base}
           diameter={4.5}
         />
-        <Sprites
+        <SpriteGroup
           scene={[
-            { sprite: 'Sheep', x: 56, y: 81, scale: 1.5 },
+            { sprite: Sheep, x: 56, y: 81, scale: 1.5 },
             { sprite: Lamb, x: 160, y: 81, scale: 1.15, flipped: true },
           ]}
         />
@@ -75,9 +76,9 @@ export const animalScenes = {
           stroke={palette.yellow.shade}
           width={2}
         />
-        <Sprites
+        <SpriteGroup
           scene={[
-            { sprite: 'Cow', x: 56, y: 82, scale: 1.25 },
+            { sprite: Cow, x: 56, y: 82, scale: 1.25 },
             { sprite: Calf, x: 161, y: 82, scale: 1.15, flipped: true },
           ]}
         />
@@ -100,10 +101,10 @@ export const animalScenes = {
           width={5}
         />
         <Path d="M0 48Q110 34 200 48V70H0z" fill={palette.blue.base} />
-        <Sprites
+        <SpriteGroup
           scene={[
-            { sprite: 'Duck', x: 58, y: 78, scale: 1.8, color: 'cream' },
-            { sprite: 'Duck', x: 159, y: 77, scale: 1.1, flipped: true },
+            { sprite: Duck, x: 58, y: 78, scale: 1.8, color: 'cream' },
+            { sprite: Duck, x: 159, y: 77, scale: 1.1, flipped: true },
           ]}
         />
         <Path

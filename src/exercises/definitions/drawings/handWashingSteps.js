@@ -1,6 +1,7 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../illustrations';
+import { SpriteGroup } from '../../../illustrations';
 import { Dots, ShadedRect, Stroke } from '../../../illustrations/primitives';
+import { WaterDrop } from '../../../illustrations/sprites';
 import { palette } from '../../../theme';
 import { lightenColor, mixColors, Positioned } from '../../materials';
 
@@ -95,9 +96,9 @@ export const handWashingSteps = {
         color={palette.pink}
       />
       <Foam points="8,-45" diameter={10} />
-      <Sprites
+      <SpriteGroup
         scene={[
-          { sprite: 'WaterDrop', x: -12, y: -34, scale: 0.7, color: 'pink' },
+          { sprite: WaterDrop, x: -12, y: -34, scale: 0.7, color: 'pink' },
         ]}
       />
       <Ellipse

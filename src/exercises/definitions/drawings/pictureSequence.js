@@ -2,8 +2,8 @@ import { Rect } from 'react-native-svg';
 import { Dots } from '../../../illustrations/primitives';
 import { palette } from '../../../theme';
 import { strings } from '../../../translations';
-import { createArea, splitArea, toRectProps } from '../../drag';
 import { createSlots } from '../../engines/order/orderState';
+import { createArea, splitArea, toRectProps } from '../../geometry';
 import { Clipped, Positioned, Slab } from '../../materials';
 
 const CARD = { width: 60, height: 172 };

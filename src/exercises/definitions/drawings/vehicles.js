@@ -2,7 +2,7 @@ import { Ellipse, Path, Rect } from 'react-native-svg';
 import { Dots, ShadedRect, Stroke } from '../../../illustrations/primitives';
 import { palette } from '../../../theme';
 
-// Sprites with their origin at the bottom center.
+// SpriteGroup with their origin at the bottom center.
 
 const { blue, charcoal, cream, green, red, walnut, water, yellow } = palette;
 

@@ -2,7 +2,7 @@ import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 import { Dots, Stroke } from '../../../illustrations/primitives';
 import { palette } from '../../../theme';
 
-// Sprites that face right, with their origin at the bottom center.
+// SpriteGroup that face right, with their origin at the bottom center.
 
 export function Foal() {
   const { clay, walnut } = palette;

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { AccessibleRegion } from '../../drawing';
 import { useSounds } from '../../sounds';
-import { StageDrawing, StageTouchArea } from '../../stage';
+import { AccessibleRegion, StageDrawing, StageTouchArea } from '../../stage';
 import { InstrumentKey } from './InstrumentKey';
 import { recordBeat } from './instrumentState';
 import { RhythmRows } from './RhythmRows';

@@ -6,7 +6,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
-import { MovingDrawing } from '../../drawing';
+import { MovingDrawing } from '../../stage';
 
 const OSCILLATION_COUNT = 4;
 

@@ -1,9 +1,9 @@
 import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { Stroke } from '../../../illustrations/primitives';
 import { palette, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
-import { roundStroke } from '../../drawing';
 import { useStageScale } from '../../stage';
 import { getReplaySchedule } from './instrumentState';
 
@@ -48,19 +48,13 @@ function RhythmRow({ turn, keys, rowIndex, onPress }) {
           r={24}
           fill={isEmpty ? colors.border : palette.green.shade}
         />
-        <Path
+        <Stroke
           d="M24 20L40 30L24 40z"
-          {...roundStroke}
           fill={palette.white.base}
           stroke={palette.white.base}
-          strokeWidth={3}
+          width={3}
         />
-        <Path
-          d="M66 30H290"
-          {...roundStroke}
-          stroke={palette.wood.base}
-          strokeWidth={2.5}
-        />
+        <Stroke d="M66 30H290" stroke={palette.wood.base} width={2.5} />
         {schedule.map(({ keyIndex, delayMs }, index) => (
           <Circle
             key={index}

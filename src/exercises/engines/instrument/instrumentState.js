@@ -1,4 +1,4 @@
-import { isInsideBounds } from '../../drawing/geometry';
+import { isInsideBounds } from '../../geometry';
 
 /** Silence that ends one player's turn. */
 export const TURN_GAP_MS = 1500;

@@ -1,5 +1,5 @@
 import { DragSurface, EmptySlot, useDragBoard } from '../../drag';
-import { getBounds } from '../../drag/geometry';
+import { getBounds } from '../../geometry';
 import * as orderState from './orderState';
 
 /** Outlines every slot of a row, or the first position of a stack. */

@@ -1,16 +1,14 @@
 import { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
+import { roundStroke, Stroke } from '../../../illustrations/primitives';
 import { materialColors, palette } from '../../../theme';
 import {
   createGrainPath,
   createPolylinePath,
-  DerivedPath,
   EMPTY_PATH,
-  MovingDrawing,
-  roundStroke,
   scatterPoints,
-} from '../../drawing';
-import { useStageScale } from '../../stage';
+} from '../../geometry';
+import { DerivedPath, MovingDrawing, useStageScale } from '../../stage';
 import {
   clipOutline,
   getDepths,
@@ -54,12 +52,7 @@ export function Pitcher({ pour, trimColor, contentColor, grainColor }) {
 
   return (
     <MovingDrawing radius={120} style={style}>
-      <Path
-        d="M-77 18C-122 10-120 78-87 80"
-        {...roundStroke}
-        stroke={trimColor}
-        strokeWidth={10}
-      />
+      <Stroke d="M-77 18C-122 10-120 78-87 80" stroke={trimColor} width={10} />
       <Path d={BODY_PATH} fill={palette.white.base} fillOpacity={0.4} />
       <DerivedPath pathData={contentPath} fill={contentColor} />
       <DerivedPath
@@ -68,20 +61,14 @@ export function Pitcher({ pour, trimColor, contentColor, grainColor }) {
         stroke={grainColor}
         strokeWidth={2.6}
       />
-      <Path
-        d={BODY_PATH}
-        {...roundStroke}
-        stroke={materialColors.glass.base}
-        strokeWidth={4}
-      />
-      <Path
+      <Stroke d={BODY_PATH} stroke={materialColors.glass.base} width={4} />
+      <Stroke
         d="M-70 50Q-76 70-71 86"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={5}
+        width={5}
         strokeOpacity={0.7}
       />
-      <Path d="M-77 0H0" {...roundStroke} stroke={trimColor} strokeWidth={6} />
+      <Stroke d="M-77 0H0" stroke={trimColor} width={6} />
     </MovingDrawing>
   );
 }

@@ -5,15 +5,16 @@ import {
   useSharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { roundStroke } from '../../../illustrations/primitives';
+import { EMPTY_PATH, isInsideBounds } from '../../geometry';
 import {
   AccessibleRegion,
   DerivedPath,
-  EMPTY_PATH,
-  roundStroke,
+  StageDrawing,
+  StageTouchArea,
   TouchMarker,
-} from '../../drawing';
-import { isInsideBounds } from '../../drawing/geometry';
-import { StageDrawing, StageTouchArea, usePointerTracking } from '../../stage';
+  usePointerTracking,
+} from '../../stage';
 import { Pitcher } from './Pitcher';
 import {
   advancePour,

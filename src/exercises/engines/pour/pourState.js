@@ -1,4 +1,4 @@
-import { getDistance, isInsideBounds } from '../../drawing/geometry';
+import { getDistance, isInsideBounds } from '../../geometry';
 import { getPouringTilt, PITCHER_HEIGHT } from './pitcherGeometry';
 
 /**

@@ -1,5 +1,5 @@
 import { DragSurface, EmptySlot, useDragBoard } from '../../drag';
-import { getBounds } from '../../drag/geometry';
+import { getBounds } from '../../geometry';
 import * as sortState from './sortState';
 
 export function SortEngine({ part, onComplete }) {

@@ -1,7 +1,8 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../illustrations';
+import { SpriteGroup } from '../../../illustrations';
+import { roundStroke, Stroke } from '../../../illustrations/primitives';
 import { useTheme } from '../../../theme';
-import { createGrainPath, roundStroke } from '../../drawing';
+import { createGrainPath } from '../../geometry';
 import { createStrokesPath } from './strokeSampling';
 
 export const BOARD = { x: 12, y: 102, width: 296, height: 290 };
@@ -23,7 +24,7 @@ export function BoardPicture({ scene }) {
   return (
     <G transform={`translate(${BOARD.x + BOARD.width / 2} ${BOARD.y})`}>
       <Circle cy={-22} r={78} fill={colors.areas.language.tint} />
-      <Sprites scene={scene} />
+      <SpriteGroup scene={scene} />
     </G>
   );
 }
@@ -37,11 +38,10 @@ export function GuideLine({ strokes, ...pathProps }) {
 
 export function Grain({ points, color, size = 1.6, length, opacity }) {
   return (
-    <Path
+    <Stroke
       d={createGrainPath(points, length)}
-      {...roundStroke}
       stroke={color}
-      strokeWidth={size}
+      width={size}
       strokeOpacity={opacity}
     />
   );

@@ -1,11 +1,8 @@
 import { useDerivedValue } from 'react-native-reanimated';
-import {
-  createPolylinePath,
-  DerivedPath,
-  EMPTY_PATH,
-  roundStroke,
-} from '../../drawing';
+import { roundStroke } from '../../../illustrations/primitives';
 import { palette } from '../../../theme';
+import { createPolylinePath, EMPTY_PATH } from '../../geometry';
+import { DerivedPath } from '../../stage';
 
 const LEAD_POINT_COUNT = 12;
 const WING_LENGTH = 12;

@@ -7,17 +7,15 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { roundStroke } from '../../../illustrations/primitives';
 import { strings } from '../../../translations';
 import {
   AccessibleRegion,
   DerivedPath,
   MovingDrawing,
-  roundStroke,
-  TouchMarker,
-} from '../../drawing';
-import {
   StageDrawing,
   StageTouchArea,
+  TouchMarker,
   usePointerTracking,
   useStageScale,
 } from '../../stage';

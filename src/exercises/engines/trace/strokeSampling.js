@@ -1,7 +1,6 @@
 import { pointsOnPath } from 'points-on-path';
-import { getDistance } from '../../drawing/geometry';
-import { createPolylinePath, EMPTY_PATH } from '../../drawing/pathData';
-import { glyphs } from './glyphs';
+import { createPolylinePath, EMPTY_PATH, getDistance } from '../../geometry';
+import { glyphs } from '../../handwriting/glyphs';
 
 /** Distance in stage units between consecutive points of a sampled stroke. */
 export const POINT_SPACING = 4;

@@ -1,4 +1,4 @@
-import { getDistance } from '../../drawing/geometry';
+import { getDistance } from '../../geometry';
 import { POINT_SPACING, sampleStroke } from './strokeSampling';
 
 const SEMICIRCLE = 'M-100 0A100 100 0 0 1 100 0';

@@ -1,5 +1,5 @@
 import { G, Path } from 'react-native-svg';
-import { roundStroke } from '../../drawing';
+import { roundStroke } from '../../../illustrations/primitives';
 import { BOARD } from './Board';
 import { createStrokesPath, sampleGlyph } from './strokeSampling';
 

@@ -1,4 +1,4 @@
-import { getDistance, subdivideSegment } from '../../drawing/geometry';
+import { getDistance, subdivideSegment } from '../../geometry';
 import { POINT_SPACING } from './strokeSampling';
 
 // Distances are in stage units.

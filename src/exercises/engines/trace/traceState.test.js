@@ -1,5 +1,5 @@
-import { jitterPoints, scatterPoints } from '../../drawing/pathData';
-import { glyphs } from './glyphs';
+import { jitterPoints, scatterPoints } from '../../geometry';
+import { glyphs } from '../../handwriting/glyphs';
 import { sampleGlyph } from './strokeSampling';
 import {
   applyTap,

@@ -9,18 +9,16 @@ import Animated, {
 } from 'react-native-reanimated';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
+import { EMPTY_PATH } from '../../geometry';
 import {
   AccessibleRegion,
   DerivedPath,
-  EMPTY_PATH,
   MovingDrawing,
-  TouchMarker,
-} from '../../drawing';
-import {
   STAGE_HEIGHT,
   STAGE_WIDTH,
   StageDrawing,
   StageTouchArea,
+  TouchMarker,
   usePointerTracking,
   useStageScale,
 } from '../../stage';

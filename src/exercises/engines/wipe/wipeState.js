@@ -1,4 +1,4 @@
-import { getDistance, subdivideSegment } from '../../drawing/geometry';
+import { getDistance, subdivideSegment } from '../../geometry';
 
 /**
  * @typedef {object} WipeSurface Distances are in stage units.

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Touchable } from '../../../components';
-import { Glyph } from '../../../exercises/engines/trace/Glyph';
-import { getSymbolColor } from '../../../exercises/engines/trace/materials/sandpaper';
+import { getSymbolColor, Glyph } from '../../../exercises/handwriting';
 import { palette } from '../../../theme';
 
 const MAX_TILE_COUNT = 5;

@@ -1,6 +1,7 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Stroke } from '../../../../illustrations/primitives';
 import { palette } from '../../../../theme';
-import { Backdrop, roundStroke } from '../../../drawing';
+import { Backdrop } from '../../../materials';
 
 export function BellStand({ x, y, height }) {
   return (
@@ -38,11 +39,10 @@ export function BellDome({ radius, color }) {
         fill={color.shade}
       />
       <Rect x={-36} y={17} width={72} height={10} rx={5} fill={color.shade} />
-      <Path
+      <Stroke
         d="M-22 4Q-21-12-11-19"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={5}
+        width={5}
         strokeOpacity={0.6}
       />
     </G>

@@ -1,6 +1,6 @@
 import { Circle, G, Rect } from 'react-native-svg';
+import { roundStroke } from '../../../../illustrations/primitives';
 import { materialColors, palette } from '../../../../theme';
-import { roundStroke } from '../../../drawing';
 
 const TACK_COUNT = 14;
 

@@ -1,14 +1,10 @@
 import { useDerivedValue } from 'react-native-reanimated';
 import { G, Path, Rect } from 'react-native-svg';
+import { roundStroke, Stroke } from '../../../../illustrations/primitives';
 import { materialColors, palette } from '../../../../theme';
-import {
-  Backdrop,
-  createGrainPath,
-  DerivedPath,
-  getNoise,
-  roundStroke,
-  scatterPoints,
-} from '../../../drawing';
+import { createGrainPath, getNoise, scatterPoints } from '../../../geometry';
+import { Backdrop } from '../../../materials';
+import { DerivedPath } from '../../../stage';
 import { PouringTray } from './PouringTray';
 
 export const JAR_X = 232;
@@ -146,25 +142,14 @@ function Contents({ setup, pour }) {
 function Foreground() {
   return (
     <G>
-      <Path
-        d={JAR_PATH}
-        {...roundStroke}
-        stroke={materialColors.glass.base}
-        strokeWidth={4}
-      />
-      <Path
+      <Stroke d={JAR_PATH} stroke={materialColors.glass.base} width={4} />
+      <Stroke
         d={`M${JAR_X - 34} 280v62`}
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={5}
+        width={5}
         strokeOpacity={0.6}
       />
-      <Path
-        d={`${FUNNEL_PATH}z`}
-        {...roundStroke}
-        stroke={palette.blue.base}
-        strokeWidth={5}
-      />
+      <Stroke d={`${FUNNEL_PATH}z`} stroke={palette.blue.base} width={5} />
       <Rect
         x={JAR_X - 31}
         y={228}

@@ -1,13 +1,12 @@
 import { useDerivedValue } from 'react-native-reanimated';
 import { G, Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../../illustrations';
+import { SpriteGroup } from '../../../../illustrations';
+import { roundStroke, Stroke } from '../../../../illustrations/primitives';
+import { Sponge } from '../../../../illustrations/sprites';
 import { materialColors, palette } from '../../../../theme';
-import {
-  Backdrop,
-  DerivedPath,
-  EMPTY_PATH,
-  roundStroke,
-} from '../../../drawing';
+import { EMPTY_PATH } from '../../../geometry';
+import { Backdrop } from '../../../materials';
+import { DerivedPath } from '../../../stage';
 import { PouringTray } from './PouringTray';
 
 export const GLASS_RIM_Y = 252;
@@ -47,7 +46,7 @@ function Background({ setup }) {
         fill={palette.wood.base}
       />
       <PouringTray />
-      <Sprites scene={[{ sprite: 'Sponge', x: 58, y: 370, scale: 2.2 }]} />
+      <SpriteGroup scene={[{ sprite: Sponge, x: 58, y: 370, scale: 2.2 }]} />
       {setup.vessels.map(({ x }) => (
         <Path
           key={x}
@@ -113,11 +112,10 @@ function Foreground({ setup }) {
     const halfWidth = getHalfWidth(lineFraction);
     return (
       <G key={x}>
-        <Path
+        <Stroke
           d={`${createGlassPath(x, 1)}z`}
-          {...roundStroke}
           stroke={materialColors.glass.base}
-          strokeWidth={3.5}
+          width={3.5}
         />
         <Rect
           x={x - 27}
@@ -127,18 +125,16 @@ function Foreground({ setup }) {
           rx={4}
           fill={materialColors.glass.base}
         />
-        <Path
+        <Stroke
           d={`M${x - 21} ${GLASS_RIM_Y + 14}l5 76`}
-          {...roundStroke}
           stroke={palette.white.base}
-          strokeWidth={4}
+          width={4}
           strokeOpacity={0.6}
         />
-        <Path
+        <Stroke
           d={`M${x - halfWidth} ${getLevelY(lineFraction)}h${2 * halfWidth}`}
-          {...roundStroke}
           stroke={palette.red.base}
-          strokeWidth={4.5}
+          width={4.5}
         />
       </G>
     );

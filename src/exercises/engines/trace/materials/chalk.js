@@ -1,6 +1,7 @@
-import { G, Path, Rect } from 'react-native-svg';
+import { G, Rect } from 'react-native-svg';
+import { Stroke } from '../../../../illustrations/primitives';
 import { materialColors, palette } from '../../../../theme';
-import { jitterPoints, roundStroke } from '../../../drawing';
+import { jitterPoints } from '../../../geometry';
 import { Board, BOARD_INTERIOR, Grain, GuideLine } from '../Board';
 
 const { chalkboard } = materialColors;
@@ -10,11 +11,10 @@ function Surface({ strokes }) {
     <G>
       <Board color={palette.wood} />
       <Rect {...BOARD_INTERIOR} rx={12} fill={chalkboard.base} />
-      <Path
+      <Stroke
         d="M56 176q30-36 70-32M210 348q44-6 56-46"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={36}
+        width={36}
         strokeOpacity={0.035}
       />
       <GuideLine

@@ -1,7 +1,8 @@
 import { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Stroke } from '../../../../illustrations/primitives';
 import { palette } from '../../../../theme';
-import { MovingDrawing, roundStroke } from '../../../drawing';
+import { MovingDrawing } from '../../../stage';
 
 const CENTER = { x: 160, y: 200 };
 const LINE_WIDTH = 9;
@@ -61,20 +62,18 @@ export function createInsetMaterial(color, previousLayers) {
           rx={6}
           fill={palette.cream.base}
         />
-        <Path
+        <Stroke
           d={part.outline}
-          {...roundStroke}
           stroke={color.base}
           strokeOpacity={0.16}
-          strokeWidth={24}
+          width={24}
         />
         {previousLayers.map(layer => (
-          <Path
+          <Stroke
             key={layer.outline}
             d={layer.outline}
-            {...roundStroke}
             stroke={layer.color.base}
-            strokeWidth={LINE_WIDTH}
+            width={LINE_WIDTH}
           />
         ))}
       </G>

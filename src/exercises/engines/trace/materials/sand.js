@@ -1,6 +1,6 @@
 import { G, Rect } from 'react-native-svg';
 import { materialColors, palette } from '../../../../theme';
-import { scatterPoints } from '../../../drawing';
+import { scatterPoints } from '../../../geometry';
 import { Board, BOARD_INTERIOR, Grain, GuideLine } from '../Board';
 
 const { sand: sandColor } = materialColors;

@@ -1,15 +1,8 @@
 import { G } from 'react-native-svg';
 import { materialColors, palette } from '../../../../theme';
-import { jitterPoints } from '../../../drawing';
+import { jitterPoints } from '../../../geometry';
+import { getSymbolColor } from '../../../handwriting';
 import { Board, Grain, GuideLine } from '../Board';
-
-/** As in the classroom material: numerals on green, vowels on blue, consonants on pink. */
-export function getSymbolColor(symbol) {
-  if (/\d/.test(symbol)) {
-    return palette.green;
-  }
-  return 'aeiou'.includes(symbol) ? palette.blue : palette.pink;
-}
 
 function Surface({ part, strokes }) {
   const color = getSymbolColor(part.symbol);

@@ -1,6 +1,7 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Stroke } from '../../../../illustrations/primitives';
 import { materialColors, palette } from '../../../../theme';
-import { roundStroke, scatterPoints } from '../../../drawing';
+import { scatterPoints } from '../../../geometry';
 import { BOARD_INTERIOR, Grain, GuideLine } from '../Board';
 
 const { slate: slateColor } = materialColors;
@@ -25,11 +26,10 @@ function Surface({ strokes }) {
         strokeWidth={8}
         strokeLinejoin="round"
       />
-      <Path
+      <Stroke
         d="M18 160l26-14 14-22 34-12M302 300l-24 20-8 30-34 30M250 108l16 22 34 12"
-        {...roundStroke}
         stroke={slateColor.shade}
-        strokeWidth={2}
+        width={2}
         strokeOpacity={0.5}
       />
       <GuideLine
@@ -46,11 +46,10 @@ function Surface({ strokes }) {
       <Circle cx={48} cy={357} r={23} fill={slateColor.shade} />
       <Circle cx={48} cy={354} r={23} fill={palette.cream.base} />
       <Circle cx={48} cy={354} r={17} fill={palette.water.shade} />
-      <Path
+      <Stroke
         d="M38 352a10 10 0 0 1 9-8"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={3}
+        width={3}
       />
     </G>
   );

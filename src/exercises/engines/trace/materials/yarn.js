@@ -1,7 +1,7 @@
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Rect } from 'react-native-svg';
+import { roundStroke, Stroke } from '../../../../illustrations/primitives';
 import { palette } from '../../../../theme';
-import { roundStroke, scatterPoints } from '../../../drawing';
-import { getDistance } from '../../../drawing/geometry';
+import { getDistance, scatterPoints } from '../../../geometry';
 import { Board, BOARD_INTERIOR, Grain, GuideLine } from '../Board';
 import { createStrokesPath } from '../strokeSampling';
 
@@ -77,11 +77,10 @@ function Tool() {
     <G>
       <Circle cy={3} r={21} fill={palette.charcoal.base} opacity={0.2} />
       <Circle r={21} fill={palette.yellow.base} />
-      <Path
+      <Stroke
         d="M-19-6Q0-4 12 16M-15-13Q6-10 18 9M-7-19Q12-15 20-1M-8-3Q-14 4-15 13M-1 1Q-7 8-8 18M5 7Q1 13 0 20"
-        {...roundStroke}
         stroke={palette.orange.shade}
-        strokeWidth={2}
+        width={2}
       />
     </G>
   );

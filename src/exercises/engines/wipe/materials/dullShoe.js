@@ -1,12 +1,10 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../../illustrations';
+import { SpriteGroup } from '../../../../illustrations';
+import { Stroke } from '../../../../illustrations/primitives';
+import { ShoeBrush } from '../../../../illustrations/sprites';
 import { materialColors, palette } from '../../../../theme';
-import {
-  Backdrop,
-  createCirclePath,
-  jitterPoints,
-  roundStroke,
-} from '../../../drawing';
+import { createCirclePath, jitterPoints } from '../../../geometry';
+import { Backdrop } from '../../../materials';
 
 const { leather } = materialColors;
 const UPPER_OUTLINE =
@@ -24,42 +22,37 @@ export const LEATHER_REGIONS = [
 export function LeatherShoe() {
   return (
     <G transform="translate(-160 -270)">
-      <Path
+      <Stroke
         d="M36 80C20 44 50 40 50 82"
-        {...roundStroke}
         stroke={palette.yellow.shade}
-        strokeWidth={7}
+        width={7}
       />
       <Path d={UPPER_OUTLINE} fill={leather.base} />
       <Path
         d="M34 72Q84 92 134 66L137 83Q84 108 34 90zM28 168Q88 176 92 244H26Q20 214 28 168zM236 164C276 176 298 196 298 244H214Q210 194 236 164z"
         fill={leather.shade}
       />
-      <Path
+      <Stroke
         d="M106 102Q116 166 184 190L176 238M226 168Q204 196 206 238M32 160Q96 170 100 238"
-        {...roundStroke}
         stroke={palette.wood.base}
-        strokeWidth={2}
+        width={2}
         strokeDasharray={[5, 6]}
       />
-      <Path
+      <Stroke
         d="M122 108l20-9M133 131l21-13M151 150l18-16M174 165l14-19"
-        {...roundStroke}
         stroke={palette.yellow.base}
-        strokeWidth={6}
+        width={6}
       />
-      <Path
+      <Stroke
         d="M246 186Q274 194 281 220M50 110Q51 130 47 146M44 194Q40 210 42 224M120 214Q140 222 158 218"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={18}
+        width={18}
         strokeOpacity={0.14}
       />
-      <Path
+      <Stroke
         d="M246 186Q266 191 275 205M281 219v1M50 110Q51 130 47 146M44 194Q40 210 42 224"
-        {...roundStroke}
         stroke={palette.white.base}
-        strokeWidth={6}
+        width={6}
         strokeOpacity={0.85}
       />
       <Path
@@ -91,7 +84,7 @@ export function PolishTin() {
 const OBJECTS = [
   { sprite: LeatherShoe, x: 160, y: 270 },
   { sprite: PolishTin, x: 56, y: 366 },
-  { sprite: 'ShoeBrush', x: 262, y: 362, scale: 1.5 },
+  { sprite: ShoeBrush, x: 262, y: 362, scale: 1.5 },
 ];
 
 function Background() {
@@ -106,7 +99,7 @@ function Background() {
         fill={palette.walnut.shade}
         opacity={0.25}
       />
-      <Sprites scene={OBJECTS} />
+      <SpriteGroup scene={OBJECTS} />
     </G>
   );
 }
@@ -122,11 +115,10 @@ function Tool() {
         d="M-38-34Q0-44 34-36Q42 0 32 32Q-4 38-40 28Q-32-2-38-34z"
         fill={palette.yellow.base}
       />
-      <Path
+      <Stroke
         d="M-31-29Q0-37 29-30Q35 0 27 27Q-4 32-33 24Q-26-2-31-29z"
-        {...roundStroke}
         stroke={palette.red.base}
-        strokeWidth={1.6}
+        width={1.6}
         strokeDasharray={[4, 4]}
       />
       <Circle r={13} fill={leather.base} opacity={0.25} />

@@ -1,19 +1,27 @@
 import { Circle, G, Path, Rect } from 'react-native-svg';
-import { Sprites } from '../../../../illustrations';
+import { SpriteGroup } from '../../../../illustrations';
+import {
+  Blossom,
+  Butterfly,
+  GrassTuft,
+  PicketGate,
+  ShadeTree,
+  Snail,
+} from '../../../../illustrations/sprites';
 import { materialColors, palette } from '../../../../theme';
-import { createCirclePath, getNoise, jitterPoints } from '../../../drawing';
+import { createCirclePath, getNoise, jitterPoints } from '../../../geometry';
 
 export const PANE = { x: 32, y: 22, width: 256, height: 288 };
 
 const GARDEN = [
-  { sprite: 'ShadeTree', x: 102, y: 244, scale: 1.7 },
-  { sprite: 'PicketGate', x: 232, y: 244, scale: 1 },
-  { sprite: 'Butterfly', x: 206, y: 150, scale: 0.85, rotation: 14 },
-  { sprite: 'GrassTuft', x: 56, y: 302 },
-  { sprite: 'Snail', x: 112, y: 300, scale: 1.1 },
-  { sprite: 'Blossom', x: 184, y: 276, scale: 1.4, color: 'red' },
-  { sprite: 'Blossom', x: 224, y: 290, scale: 1.3, color: 'cream' },
-  { sprite: 'Blossom', x: 262, y: 272, scale: 1.4 },
+  { sprite: ShadeTree, x: 102, y: 244, scale: 1.7 },
+  { sprite: PicketGate, x: 232, y: 244, scale: 1 },
+  { sprite: Butterfly, x: 206, y: 150, scale: 0.85, rotation: 14 },
+  { sprite: GrassTuft, x: 56, y: 302 },
+  { sprite: Snail, x: 112, y: 300, scale: 1.1 },
+  { sprite: Blossom, x: 184, y: 276, scale: 1.4, color: 'red' },
+  { sprite: Blossom, x: 224, y: 290, scale: 1.3, color: 'cream' },
+  { sprite: Blossom, x: 262, y: 272, scale: 1.4 },
 ];
 
 function Background() {
@@ -52,7 +60,7 @@ function Background() {
         stroke={palette.green.shade}
         strokeWidth={4}
       />
-      <Sprites scene={GARDEN} />
+      <SpriteGroup scene={GARDEN} />
       <Rect
         x={4}
         y={326}

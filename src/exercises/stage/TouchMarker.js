@@ -7,8 +7,8 @@ import {
 } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 import { palette } from '../../theme';
-import { useStageScale } from '../stage';
 import { MovingDrawing } from './MovingDrawing';
+import { useStageScale } from './Stage';
 
 /** A slowly pulsing dot that shows where to touch. `marker` is a shared `{ x, y, isVisible }`. */
 export function TouchMarker({ marker }) {

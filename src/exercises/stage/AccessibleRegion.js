@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useStageScale } from '../stage';
+import { useStageScale } from './Stage';
 
 /** Exposes `bounds`, in stage units, as a screen reader button that calls `onActivate`. */
 export function AccessibleRegion({ bounds, label, onActivate, ...viewProps }) {

@@ -1,5 +1,3 @@
-import { minTouchTarget } from '../../theme';
-
 /** Returns an area: a rectangle in stage units whose `x` and `y` are its center. */
 export function createArea(left, top, width, height) {
   return { x: left + width / 2, y: top + height / 2, width, height };
@@ -41,14 +39,6 @@ export function getBounds(piece, { x, y, rotation = 0, scale = 1 }) {
     y,
     width: piece.width * cosine + piece.height * sine,
     height: piece.width * sine + piece.height * cosine,
-  };
-}
-
-export function expandToTouchTarget(area) {
-  return {
-    ...area,
-    width: Math.max(area.width, minTouchTarget.child),
-    height: Math.max(area.height, minTouchTarget.child),
   };
 }
 

@@ -1,24 +1,18 @@
 import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
-import { palette } from '../../../../theme';
-import { roundStroke } from '../../../drawing';
+import { Stroke } from '../../../illustrations/primitives';
+import { palette } from '../../../theme';
 
 const { charcoal, cream, pink, walnut, white, wood } = palette;
 
 export function Goat() {
   return (
     <G>
-      <Path
+      <Stroke
         d="M-24-26V-3M18-26V-3M-38-48l-7-10"
-        {...roundStroke}
         stroke={wood.shade}
-        strokeWidth={6}
+        width={6}
       />
-      <Path
-        d="M-33-28V-3M9-28V-3"
-        {...roundStroke}
-        stroke={wood.base}
-        strokeWidth={6}
-      />
+      <Stroke d="M-33-28V-3M9-28V-3" stroke={wood.base} width={6} />
       <Path
         d="M-36-2h6M-27-2h6M6-2h6M15-2h6"
         stroke={charcoal.base}
@@ -26,11 +20,10 @@ export function Goat() {
       />
       <Rect x={-41} y={-53} width={66} height={31} rx={15} fill={wood.base} />
       <Path d="M-24-53h24c0 16-24 18-24 0z" fill={cream.base} />
-      <Path
+      <Stroke
         d="M27-71Q22-88 8-84M33-71Q32-88 21-90"
-        {...roundStroke}
         stroke={walnut.shade}
-        strokeWidth={4}
+        width={4}
       />
       <Path d="M38-52l3 16 7-17z" fill={walnut.base} />
       <Path
@@ -52,27 +45,20 @@ export function Yak() {
         stroke={charcoal.base}
         strokeWidth={9}
       />
-      <Path
-        d="M-46-48Q-58-40-55-22"
-        {...roundStroke}
-        stroke={walnut.base}
-        strokeWidth={7}
-      />
+      <Stroke d="M-46-48Q-58-40-55-22" stroke={walnut.base} width={7} />
       <Path
         d="M-48-40Q-48-62-22-62Q-6-80 12-70Q30-62 30-40V-12l-7-6-6 8-7-8-7 8-7-8-7 8-7-8-7 8-7-8-7 8-9-6z"
         fill={walnut.shade}
       />
-      <Path
+      <Stroke
         d="M-34-46v16M-20-42v16M-6-50v18"
-        {...roundStroke}
         stroke={walnut.base}
-        strokeWidth={2.5}
+        width={2.5}
       />
-      <Path
+      <Stroke
         d="M22-58Q6-62 12-80M44-58Q60-62 54-80"
-        {...roundStroke}
         stroke={cream.base}
-        strokeWidth={5.5}
+        width={5.5}
       />
       <Rect x={17} y={-65} width={32} height={42} rx={15} fill={walnut.base} />
       <Path
@@ -80,11 +66,10 @@ export function Yak() {
         fill={charcoal.base}
       />
       <Ellipse cx={33} cy={-30} rx={12} ry={8} fill={cream.shade} />
-      <Path
+      <Stroke
         d="M26-45h.1M40-45h.1M29-30h.1M37-30h.1"
-        {...roundStroke}
         stroke={charcoal.shade}
-        strokeWidth={4}
+        width={4}
       />
     </G>
   );
@@ -93,23 +78,13 @@ export function Yak() {
 export function Zebra() {
   return (
     <G>
-      <Path
-        d="M-40-48Q-50-42-49-26"
-        {...roundStroke}
-        stroke={charcoal.base}
-        strokeWidth={4}
-      />
+      <Stroke d="M-40-48Q-50-42-49-26" stroke={charcoal.base} width={4} />
       <Path
         d="M-34-30V0M-23-30V0M7-30V0M18-32V0"
         stroke={white.base}
         strokeWidth={7}
       />
-      <Path
-        d="M4-55Q12-76 27-81"
-        {...roundStroke}
-        stroke={charcoal.base}
-        strokeWidth={9}
-      />
+      <Stroke d="M4-55Q12-76 27-81" stroke={charcoal.base} width={9} />
       <Rect x={-43} y={-56} width={68} height={31} rx={15} fill={white.base} />
       <Path
         d="M3-50L21-77L25-91L32-80L53-62Q54-50 43-53L31-58L24-36z"

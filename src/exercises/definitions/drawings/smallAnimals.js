@@ -1,6 +1,6 @@
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
-import { palette } from '../../../../theme';
-import { roundStroke } from '../../../drawing';
+import { Stroke } from '../../../illustrations/primitives';
+import { palette } from '../../../theme';
 
 const { charcoal, cream, orange, red, violet, walnut, water, white, wood } =
   palette;
@@ -8,11 +8,10 @@ const { charcoal, cream, orange, red, violet, walnut, water, white, wood } =
 export function Ladybug() {
   return (
     <G>
-      <Path
+      <Stroke
         d="M-22-16l-8 14M-4-14v12M14-16l8 14M38-38q0-14-6-20M46-36q6-10 14-12"
-        {...roundStroke}
         stroke={charcoal.base}
-        strokeWidth={4}
+        width={4}
       />
       <Circle cx={38} cy={-27} r={16} fill={charcoal.base} />
       <Circle cx={44} cy={-30} r={4.5} fill={white.base} />
@@ -43,11 +42,10 @@ export function Fish() {
         d="M-34-38C-16-72 34-74 50-38C34-2-16-4-34-38z"
         fill={orange.base}
       />
-      <Path
+      <Stroke
         d="M16-58Q6-38 16-18M-6-57Q-14-38-6-19"
-        {...roundStroke}
         stroke={cream.base}
-        strokeWidth={7}
+        width={7}
       />
       <Circle cx={32} cy={-43} r={3.6} fill={charcoal.base} />
       <Circle cx={54} cy={-58} r={4} fill={water.shade} />
@@ -59,17 +57,15 @@ export function Fish() {
 export function Octopus() {
   return (
     <G>
-      <Path
+      <Stroke
         d="M-18-42Q-44-30-50-50M18-42Q44-30 50-50M-9-36Q-14-2-32-7M9-36Q14-2 32-7"
-        {...roundStroke}
         stroke={violet.shade}
-        strokeWidth={9}
+        width={9}
       />
-      <Path
+      <Stroke
         d="M-15-38Q-32-10-50-24M15-38Q32-10 50-24M-4-36Q-2-14-10-5M4-36Q2-14 10-5"
-        {...roundStroke}
         stroke={violet.base}
-        strokeWidth={9}
+        width={9}
       />
       <Ellipse cy={-59} rx={28} ry={27} fill={violet.base} />
       {[-10, 10].map(x => (
@@ -78,12 +74,7 @@ export function Octopus() {
           <Circle cx={x} cy={-55} r={3} fill={charcoal.base} />
         </G>
       ))}
-      <Path
-        d="M-5-44q5 4 10 0"
-        {...roundStroke}
-        stroke={charcoal.base}
-        strokeWidth={2}
-      />
+      <Stroke d="M-5-44q5 4 10 0" stroke={charcoal.base} width={2} />
     </G>
   );
 }
@@ -93,20 +84,18 @@ export function SpiderWeb() {
   return (
     <G transform="translate(0 -46)">
       {sectorAngles.map(angle => (
-        <Path
+        <Stroke
           key={angle}
           d="M0 0H45M40 0Q30 12 28.3 28.3M27 0Q20 8 19 19M14 0Q11 4 10 10"
           transform={`rotate(${angle})`}
-          {...roundStroke}
           stroke={violet.base}
-          strokeWidth={2}
+          width={2}
         />
       ))}
-      <Path
+      <Stroke
         d="M10 8l20 18M8 14l24 6M8 21l24-8M11 27l18-20"
-        {...roundStroke}
         stroke={walnut.shade}
-        strokeWidth={2.2}
+        width={2.2}
       />
       <Circle cx={20} cy={17} r={7} fill={walnut.shade} />
     </G>
@@ -147,17 +136,15 @@ export function Nest() {
         d="M-50-40Q0-26 50-40C48-12 28 0 0 0S-48-12-50-40z"
         fill={walnut.base}
       />
-      <Path
+      <Stroke
         d="M-56-36Q-20-22 16-28M-4-20Q30-18 57-38M-44-20Q-20-8 8-11M20-9Q36-12 48-22"
-        {...roundStroke}
         stroke={wood.base}
-        strokeWidth={3}
+        width={3}
       />
-      <Path
+      <Stroke
         d="M-52-24Q-30-16-14-19M22-29L46-34"
-        {...roundStroke}
         stroke={walnut.shade}
-        strokeWidth={3}
+        width={3}
       />
     </G>
   );

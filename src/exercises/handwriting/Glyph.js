@@ -1,5 +1,5 @@
 import { Path } from 'react-native-svg';
-import { roundStroke } from '../../drawing';
+import { roundStroke } from '../../illustrations/primitives';
 import { glyphs } from './glyphs';
 
 const TALL_LETTER_HEIGHT = 165;
@@ -29,4 +29,10 @@ export function Glyph({
       {...pathProps}
     />
   );
+}
+
+/** A `Glyph` sized by the height of a short letter. */
+export function Letter({ xHeight, ...glyphProps }) {
+  const size = (xHeight / X_HEIGHT) * TALL_LETTER_HEIGHT;
+  return <Glyph size={size} {...glyphProps} />;
 }

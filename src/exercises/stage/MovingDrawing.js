@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
-import { useStageScale } from '../stage';
+import { useStageScale } from './Stage';
 
 /**
  * Draws SVG `children` within `radius` stage units of their origin, in a view

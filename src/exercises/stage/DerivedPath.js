@@ -3,12 +3,6 @@ import { Path } from 'react-native-svg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-export const roundStroke = {
-  fill: 'none',
-  strokeLinecap: 'round',
-  strokeLinejoin: 'round',
-};
-
 /** A `Path` whose `d` follows the shared value `pathData` on the UI thread. */
 export function DerivedPath({ pathData, ...pathProps }) {
   const animatedProps = useAnimatedProps(() => ({ d: pathData.value }));

@@ -1,3 +1,0 @@
-export * from './animals';
-export * from './mammals';
-export * from './objects';

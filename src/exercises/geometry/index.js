@@ -1,0 +1,15 @@
+export {
+  createArea,
+  getBounds,
+  getDistanceToArea,
+  splitArea,
+  toRectProps,
+} from './areas';
+export { getNoise, jitterPoints, scatterPoints } from './noise';
+export {
+  createCirclePath,
+  createGrainPath,
+  createPolylinePath,
+  EMPTY_PATH,
+} from './pathData';
+export { getDistance, isInsideBounds, subdivideSegment } from './points';

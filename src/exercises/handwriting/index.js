@@ -1,0 +1,2 @@
+export { Glyph, Letter } from './Glyph';
+export { getSymbolColor } from './symbolColor';
