@@ -80,4 +80,4 @@ async def list_live_entries(
 
 async def count_live_entries(context: MemberContext) -> int:
     result = await execute_statement(context.session, COUNT_LIVE_ENTRIES, bind_caller(context))
-    return result.scalar_one()
+    return int(result.scalar_one())
