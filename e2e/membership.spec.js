@@ -83,7 +83,9 @@ test('a member removed while offline gets an explanation, their unsent text and 
   );
   await page.context().setOffline(false);
 
-  await expect(page.getByText('You’re no longer in Our family')).toBeVisible();
+  await expect(
+    page.getByText('You’re no longer in “Our family”'),
+  ).toBeVisible();
   expect(await readStorage()).not.toContain(child.birthDate);
   await tapButton(page, 'Copy text');
   await expect

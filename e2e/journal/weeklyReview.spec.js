@@ -2,6 +2,7 @@ const { addMember, createFamily, listRecords } = require('../support/api');
 const {
   expect,
   getVisibleText,
+  openTab,
   tapButton,
   test,
 } = require('../support/fixtures');
@@ -59,8 +60,8 @@ for (const {
     await startNote(authorPhone, 'Asked for one more story.');
     await tapButton(authorPhone, 'Save');
     await openWeeklyReview(authorPhone);
-    await openWeeklyReview(readerPhone);
-    await tapButton(readerPhone, 'Previous week');
+    await openTab(readerPhone, 'Journal');
+    await tapButton(readerPhone, /^Look back on last week/);
 
     for (const phone of [authorPhone, readerPhone]) {
       await expect(getVisibleText(phone, expectedWeek)).toBeVisible();

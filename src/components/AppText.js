@@ -1,7 +1,18 @@
+import { createContext, useContext } from 'react';
 import { Text } from 'react-native';
 import { typography, useTheme } from '../theme';
 
-const LARGE_VARIANTS = ['display', 'title'];
+// Large variants grow less than body text, as the system's own text styles do.
+const MAX_VARIANT_SCALES = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.7,
+  subheading: 1.8,
+  instruction: 1.6,
+};
+
+/** Lowers the largest text scale for a part of the screen that does not scroll. */
+export const MaxFontScaleContext = createContext(2);
 
 /**
  * @param {keyof typography} props.variant
@@ -15,9 +26,13 @@ export function AppText({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.4 : 2}
+      maxFontSizeMultiplier={Math.min(
+        maxFontScale,
+        MAX_VARIANT_SCALES[variant] ?? maxFontScale,
+      )}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -66,7 +66,7 @@ const useStyles = createStyles(({ colors }) => {
       alignItems: 'center',
       justifyContent: 'center',
       gap: spacing.sm,
-      paddingHorizontal: spacing.lg,
+      paddingHorizontal: 14,
       paddingVertical: spacing.sm,
       borderRadius: radii.button,
     },

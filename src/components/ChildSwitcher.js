@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAddChild } from '../hooks/useAddChild';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import {
   selectChildren,
@@ -63,7 +64,9 @@ function ChildSheet({ selectedChildId, onClose }) {
 export function ChildSwitcher({ isCompact = false }) {
   const styles = useStyles();
   const child = useSelector(selectSelectedChild);
-  const isAvatarHidden = useIsNarrowScreen() && isCompact;
+  const isLargeText = useIsLargeText();
+  const isNameHidden = isCompact && isLargeText;
+  const isAvatarHidden = useIsNarrowScreen() && isCompact && !isNameHidden;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!child) {
     return null;
@@ -80,19 +83,16 @@ export function ChildSwitcher({ isCompact = false }) {
         ]}
       >
         {!isAvatarHidden && <Avatar name={child.name} />}
-        <AppText
-          variant="bodyStrong"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={styles.name}
-        >
-          {child.name}
-          {!isCompact && (
-            <AppText color="textMuted" maxFontSizeMultiplier={1.4}>
-              {`  ${strings.children.shortAge(child.ageMonths)}`}
-            </AppText>
-          )}
-        </AppText>
+        {!isNameHidden && (
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {child.name}
+            {!isCompact && !isLargeText && (
+              <AppText color="textMuted">
+                {`  ${strings.children.shortAge(child.ageMonths)}`}
+              </AppText>
+            )}
+          </AppText>
+        )}
         <Icon name="chevron-down" size={16} />
       </Touchable>
       {isSheetOpen && (

@@ -55,6 +55,7 @@ const useStyles = createStyles(() => ({
     minHeight: minTouchTarget.adult,
     maxWidth: '100%',
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   chip: {
     minHeight: 36,

@@ -1,8 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { spacing } from '../theme';
 
-/** A row of chips that scrolls to the screen's edges from inside padded content. */
+/** A row of chips that scrolls to the screen's edges from inside padded content. On a tablet it wraps. */
 export function ChipRow({ children }) {
+  if (useIsTablet()) {
+    return <View style={styles.wrappingRow}>{children}</View>;
+  }
   return (
     <ScrollView
       horizontal
@@ -18,5 +22,10 @@ export function ChipRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.screen },
+  wrappingRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
   content: { gap: spacing.sm, paddingHorizontal: spacing.screen },
 });

@@ -1,13 +1,14 @@
+import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { spacing } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Sheet } from './Sheet';
 
-/** Asks before an irreversible action. Closes when `onConfirm` resolves and shows its error when it rejects. */
-export function ConfirmSheet({
-  title,
+/** The content of a `ConfirmSheet`. Calls `onClose` when `onConfirm` resolves and shows its error when it rejects. */
+export function Confirmation({
   message,
   confirmLabel,
   confirmVariant = 'danger',
@@ -21,8 +22,10 @@ export function ConfirmSheet({
     onClose();
   });
   return (
-    <Sheet title={title} onClose={onClose}>
-      <AppText color="textMuted">{message}</AppText>
+    <>
+      <AppText color="textMuted" style={styles.message}>
+        {message}
+      </AppText>
       {children}
       {confirmation.errorMessage && (
         <Notice tone="danger" message={confirmation.errorMessage} />
@@ -34,6 +37,19 @@ export function ConfirmSheet({
         onPress={confirmation.run}
       />
       <Button variant="secondary" label={cancelLabel} onPress={onClose} />
+    </>
+  );
+}
+
+/** Asks before an irreversible action. */
+export function ConfirmSheet({ title, onClose, ...confirmationProps }) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Confirmation onClose={onClose} {...confirmationProps} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.xs },
+});

@@ -33,7 +33,6 @@ export function DraftHeader({ draftKey, draftStatus }) {
           <AppText
             variant="caption"
             color={draftStatus === 'failed' ? 'danger' : 'textMuted'}
-            maxFontSizeMultiplier={1.4}
             style={styles.status}
           >
             {strings.drafts.statuses[draftStatus]}

@@ -15,12 +15,15 @@ export function EmptyState({
   onAction,
   children,
 }) {
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <SpotIllustration
         name={illustration}
-        size={Math.min(MAX_ILLUSTRATION_SIZE, height * 0.27)}
+        size={Math.min(
+          MAX_ILLUSTRATION_SIZE,
+          (height * 0.27) / Math.max(1, fontScale),
+        )}
       />
       <AppText role="heading" variant="heading" align="center">
         {title}

@@ -3,11 +3,19 @@ import { createStyles, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 
 /** A form control with its label above and its error (or hint) and counter below. */
-export function Field({ label, hint, error, counter, style, children }) {
+export function Field({
+  label,
+  hint,
+  error,
+  counter,
+  style,
+  children,
+  ...viewProps
+}) {
   const styles = useFieldStyles();
   const message = error ?? hint;
   return (
-    <View style={[styles.field, style]}>
+    <View style={[styles.field, style]} {...viewProps}>
       <AppText variant="control">{label}</AppText>
       {children}
       {(message || counter) && (
@@ -30,8 +38,13 @@ export function Field({ label, hint, error, counter, style, children }) {
 
 export const useFieldStyles = createStyles(({ colors }) => ({
   field: { gap: 6 },
-  footer: { flexDirection: 'row', gap: spacing.md },
-  message: { flex: 1 },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'flex-end',
+    columnGap: spacing.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   input: {
     minHeight: 52,
     paddingHorizontal: spacing.lg,
@@ -45,4 +58,6 @@ export const useFieldStyles = createStyles(({ colors }) => ({
   },
   focusedInput: { borderColor: colors.primary },
   invalidInput: { borderColor: colors.danger },
+  // The value stays legible, unlike the label of a disabled button.
+  readOnlyInput: { opacity: 1, backgroundColor: colors.surfaceMuted },
 }));

@@ -1,9 +1,12 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { createStyles, radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { raiseToasts } from './ToastHost';
 import { Touchable } from './Touchable';
 
 /** Bottom padding that lets a list's last row scroll clear of the button. */
@@ -13,8 +16,14 @@ export function FloatingButton({ label, icon = 'add', onPress }) {
   const styles = useStyles();
   const [startColor, endColor] = useTheme().colors.brandGradient;
   const gradientId = useId();
+  const isLargeText = useIsLargeText();
+  useFocusEffect(raiseToasts);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, isLargeText && styles.iconOnly]}
+    >
       <View style={[StyleSheet.absoluteFill, styles.gradient]}>
         <Svg
           width="100%"
@@ -32,18 +41,21 @@ export function FloatingButton({ label, icon = 'add', onPress }) {
         </Svg>
       </View>
       <Icon name={icon} color="onBrand" />
-      <AppText variant="bodyStrong" color="onBrand" maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
+      {!isLargeText && (
+        <AppText
+          variant="bodyStrong"
+          color="onBrand"
+          maxFontSizeMultiplier={1.4}
+        >
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }
 
 const useStyles = createStyles(({ shadows }) => ({
   button: {
-    position: 'absolute',
-    right: spacing.screen,
-    bottom: spacing.lg,
     minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
@@ -52,5 +64,6 @@ const useStyles = createStyles(({ shadows }) => ({
     borderRadius: radii.button,
     ...shadows.floating,
   },
+  iconOnly: { width: 52, justifyContent: 'center', paddingHorizontal: 0 },
   gradient: { borderRadius: radii.button, overflow: 'hidden' },
 }));

@@ -2,14 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
-import { strings } from '../translations';
-import { Button } from './Button';
 import { DeleteButton } from './DeleteButton';
-import { Notice } from './Notice';
-import { Screen } from './Screen';
+import { FormFrame } from './FormFrame';
 import { ScreenHeader } from './ScreenHeader';
-
-const PAYWALL_ERROR_CODES = ['plus_required', 'child_read_only'];
 
 /**
  * A react-hook-form `form` on a screen of its own. It closes once `onSave(values)` resolves,
@@ -19,7 +14,7 @@ const PAYWALL_ERROR_CODES = ['plus_required', 'child_read_only'];
  */
 export function FormScreen({
   form,
-  saveLabel = strings.common.save,
+  saveLabel,
   onSave,
   deletion,
   isReadOnly = false,
@@ -37,30 +32,16 @@ export function FormScreen({
   }
 
   const saving = useAsyncAction(values => closeAfter(onSave(values)));
-  const footer = (
-    <>
-      {saving.errorMessage && (
-        <Notice
-          tone="danger"
-          message={saving.errorMessage}
-          onPress={
-            PAYWALL_ERROR_CODES.includes(saving.errorCode)
-              ? () => navigation.navigate('Paywall')
-              : undefined
-          }
-        />
-      )}
-      <Button
-        label={saveLabel}
-        isLoading={saving.isRunning}
-        onPress={form.handleSubmit(saving.run)}
-      />
-    </>
-  );
 
   return (
     <FormProvider {...form}>
-      <Screen header={<ScreenHeader isModal />} footer={!isReadOnly && footer}>
+      <FormFrame
+        header={<ScreenHeader isModal />}
+        submitLabel={saveLabel}
+        submission={saving}
+        onSubmit={form.handleSubmit(saving.run)}
+        isReadOnly={isReadOnly}
+      >
         {children}
         {deletion && (
           <DeleteButton
@@ -68,7 +49,7 @@ export function FormScreen({
             onConfirm={() => closeAfter(deletion.onConfirm())}
           />
         )}
-      </Screen>
+      </FormFrame>
       {discardSheet}
     </FormProvider>
   );

@@ -5,7 +5,12 @@ import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
-const ICON_COLORS = { raised: 'text', tinted: 'primary', plain: 'textMuted' };
+const ICON_COLORS = {
+  raised: 'text',
+  filled: 'onPrimary',
+  tinted: 'primary',
+  plain: 'textMuted',
+};
 
 export function IconButton({
   icon,
@@ -43,6 +48,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     justifyContent: 'center',
   },
   raised: { backgroundColor: colors.surface, ...shadows.card },
+  filled: { backgroundColor: colors.primary, ...shadows.card },
   tinted: { backgroundColor: colors.primaryTint },
   badge: {
     position: 'absolute',

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -14,15 +15,17 @@ export function ListRow({
   isDestructive = false,
   ...containerProps
 }) {
+  const isLargeText = useIsLargeText();
+  const decoration = icon ? (
+    <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />
+  ) : (
+    leading
+  );
   const Container = containerProps.onPress ? Touchable : View;
   const hasChevron = containerProps.onPress && trailing === undefined;
   return (
     <Container style={styles.row} {...containerProps}>
-      {icon ? (
-        <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />
-      ) : (
-        leading
-      )}
+      {!isLargeText && decoration}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { minTouchTarget, radii, spacing, useTheme } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -39,6 +40,7 @@ export function Notice({
 }) {
   const { colors } = useTheme();
   const { background, color, defaultIcon } = TONES[tone];
+  const isLargeText = useIsLargeText();
   const isAlert = tone === 'danger' && !onPress;
   const Container = onPress ? Touchable : View;
 
@@ -54,7 +56,9 @@ export function Notice({
       onPress={onPress}
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
-      <Icon name={icon ?? defaultIcon} size={20} color={color} />
+      {!isLargeText && (
+        <Icon name={icon ?? defaultIcon} size={20} color={color} />
+      )}
       <View style={styles.text}>
         {title && (
           <AppText variant="control" color={color}>

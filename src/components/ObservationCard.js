@@ -15,7 +15,7 @@ function ActivityTag({ activity }) {
   const { tint, text } = useTheme().colors.areas[activity.area];
   return (
     <View style={[styles.tag, { backgroundColor: tint }]}>
-      <AppText variant="label" numberOfLines={1} style={{ color: text }}>
+      <AppText variant="label" style={{ color: text }}>
         {activity.title}
       </AppText>
     </View>
@@ -62,6 +62,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.button,
+    borderRadius: radii.input,
   },
 });

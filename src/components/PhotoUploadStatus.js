@@ -91,11 +91,12 @@ const useStyles = createStyles(({ colors }) => ({
   progress: { width: 56, marginRight: spacing.md },
   failure: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     padding: spacing.sm,
     paddingLeft: spacing.lg,
     backgroundColor: colors.dangerTint,
   },
-  failureMessage: { flex: 1 },
+  failureMessage: { flexGrow: 1, flexBasis: 150 },
 }));

@@ -26,6 +26,7 @@ export function PickerField({
         style={[
           fieldStyles.input,
           fieldProps.error && fieldStyles.invalidInput,
+          disabled && fieldStyles.readOnlyInput,
           styles.row,
         ]}
       >

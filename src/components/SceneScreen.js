@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useContentWidth } from '../hooks/useContentWidth';
 import { Scene } from '../illustrations';
 import { createStyles, spacing, useTheme } from '../theme';
 import { Screen } from './Screen';
@@ -15,6 +16,7 @@ export function SceneScreen({
   scene,
   area,
   isModal,
+  columnSize,
   headerActions,
   footer,
   children,
@@ -26,11 +28,13 @@ export function SceneScreen({
     MAX_PICTURE_HEIGHT,
     useWindowDimensions().height * 0.28,
   );
+  const { gutterWidth } = useContentWidth(columnSize);
   const [isPictureHidden, setIsPictureHidden] = useState(false);
 
   return (
     <Screen
       hasTopInset={false}
+      columnSize={columnSize}
       footer={footer}
       contentStyle={styles.content}
       scrollEventThrottle={32}
@@ -44,7 +48,7 @@ export function SceneScreen({
           style={[
             styles.header,
             isPictureHidden && styles.opaqueHeader,
-            { paddingTop: insets.top },
+            { paddingTop: insets.top, paddingHorizontal: gutterWidth },
           ]}
         >
           <ScreenHeader isModal={isModal}>{headerActions}</ScreenHeader>
@@ -52,13 +56,11 @@ export function SceneScreen({
       }
     >
       <View
-        style={[
-          styles.picture,
-          {
-            paddingTop: insets.top + PICTURE_TOP_MARGIN,
-            backgroundColor: colors.areas[area].tint,
-          },
-        ]}
+        style={{
+          marginHorizontal: -(gutterWidth + spacing.screen),
+          paddingTop: insets.top + PICTURE_TOP_MARGIN,
+          backgroundColor: colors.areas[area].tint,
+        }}
       >
         <Scene scene={scene} area={area} style={{ height: pictureHeight }} />
       </View>
@@ -71,5 +73,4 @@ const useStyles = createStyles(({ colors }) => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   opaqueHeader: { backgroundColor: colors.background },
   content: { paddingTop: 0 },
-  picture: { marginHorizontal: -spacing.screen },
 }));

@@ -2,8 +2,13 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, maxContentWidth, spacing } from '../theme';
+import { useContentWidth } from '../hooks/useContentWidth';
+import { createStyles, maxPanelWidth, spacing } from '../theme';
+import { MaxFontScaleContext } from './AppText';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+
+// The header and the footer do not scroll, so larger text would leave no room for the content.
+const MAX_BAR_FONT_SCALE = 1.4;
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance and a centered column.
@@ -11,13 +16,15 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
  * @param props.header Stays above the scrolling content.
  * @param props.footer Buttons that stay below the content and above the keyboard.
  * @param props.isScrollable False when the child is a list that scrolls and pads itself.
- * @param props.hasTopInset False when the content draws behind the status bar.
+ * @param props.columnSize On a tablet: 'narrow' for a form, 'regular', or 'wide' for a grid or two columns.
+ * @param props.hasTopInset False when the content draws behind the status bar, and `header` positions itself.
  */
 export function Screen({
   header,
   footer,
   floatingButton,
   isScrollable = true,
+  columnSize,
   hasTopInset = true,
   contentStyle,
   children,
@@ -25,48 +32,62 @@ export function Screen({
 }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { gutterWidth } = useContentWidth(columnSize);
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const footerPadding = Math.max(bottomInset, spacing.md);
+  const columnMargins = { marginHorizontal: gutterWidth };
   const safeAreaPadding = {
     paddingTop: hasTopInset ? insets.top : 0,
-    paddingBottom: footer ? 0 : bottomInset,
     paddingLeft: insets.left,
     paddingRight: insets.right,
+  };
+  const contentPadding = {
+    paddingHorizontal: gutterWidth + spacing.screen,
+    paddingBottom:
+      (floatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xl) +
+      (footer ? 0 : bottomInset),
   };
 
   return (
     // Android draws edge to edge, so it needs keyboard padding as iOS does.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View style={[styles.column, styles.body, safeAreaPadding]}>
-        {header}
-        <View style={styles.body}>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                floatingButton && styles.contentUnderButton,
-                contentStyle,
-              ]}
-              {...scrollProps}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            children
-          )}
-          {floatingButton}
-        </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, and may cover the footer's padding for it.
+      keyboardVerticalOffset={footer ? spacing.md - footerPadding : 0}
+      style={styles.screen}
+    >
+      <View style={[styles.body, safeAreaPadding]}>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          {hasTopInset ? <View style={columnMargins}>{header}</View> : header}
+        </MaxFontScaleContext>
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              contentPadding,
+              contentStyle,
+            ]}
+            {...scrollProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, columnMargins]}>{children}</View>
+        )}
+        {floatingButton && (
+          <View style={[styles.floatingButton, columnMargins]}>
+            {floatingButton}
+          </View>
+        )}
       </View>
       {footer && (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: Math.max(bottomInset, spacing.md) },
-          ]}
-        >
-          <View style={[styles.column, styles.footerContent]}>{footer}</View>
-        </View>
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <View style={[styles.footer, { paddingBottom: footerPadding }]}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        </MaxFontScaleContext>
       )}
     </KeyboardAvoidingView>
   );
@@ -74,21 +95,24 @@ export function Screen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { width: '100%', maxWidth: maxContentWidth, alignSelf: 'center' },
   body: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.lg,
-    paddingHorizontal: spacing.screen,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
+  content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.xs },
+  floatingButton: {
+    position: 'absolute',
+    right: spacing.screen,
+    bottom: spacing.lg,
   },
-  contentUnderButton: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
   footer: {
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,
   },
-  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.screen },
+  footerContent: {
+    width: '100%',
+    maxWidth: maxPanelWidth,
+    alignSelf: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+  },
 }));

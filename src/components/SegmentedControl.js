@@ -1,18 +1,27 @@
 import { View } from 'react-native';
-import { createStyles, minTouchTarget, radii, spacing } from '../theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { createStyles, minTouchTarget, radii } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** @param {{value: string, label: string}[]} props.options */
+const TRACK_PADDING = 3;
+
+/**
+ * @param {{value: string, label: string}[]} props.options
+ * @param props.isInline True beside other content. In Yoga, unlike CSS, a growing
+ * segment expands the control to the full width of its row.
+ */
 export function SegmentedControl({
   label,
   options,
   value,
   onChange,
   disabled,
+  isInline = false,
   style,
 }) {
   const styles = useStyles();
+  const isStacked = useIsLargeText() && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map(option => {
@@ -25,7 +34,11 @@ export function SegmentedControl({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.touchArea}
+            style={[
+              styles.touchArea,
+              !isInline && styles.growingTouchArea,
+              isStacked && styles.stackedTouchArea,
+            ]}
           >
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}
@@ -49,19 +62,17 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    borderRadius: radii.button,
+    borderRadius: minTouchTarget.adult / 2,
     backgroundColor: colors.surfaceMuted,
   },
-  touchArea: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: minTouchTarget.adult,
-    padding: 3,
-  },
+  touchArea: { maxWidth: '100%', padding: TRACK_PADDING },
+  growingTouchArea: { flexGrow: 1 },
+  stackedTouchArea: { flexBasis: '100%' },
   segment: {
-    flexGrow: 1,
+    minHeight: minTouchTarget.adult - 2 * TRACK_PADDING,
+    minWidth: 52,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.button,
   },
   selectedSegment: { backgroundColor: colors.surfaceRaised, ...shadows.card },

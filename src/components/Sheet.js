@@ -1,4 +1,6 @@
+import { useEffect } from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -8,11 +10,21 @@ import {
 } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, maxContentWidth, radii, spacing } from '../theme';
+import { useIsTablet } from '../hooks/useIsTablet';
+import {
+  createStyles,
+  maxContentWidth,
+  maxPanelWidth,
+  radii,
+  spacing,
+} from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const MAX_DIALOG_HEIGHT = 720;
+// An iOS modal defaults to portrait, also on an iPad. Info.plist still restricts iPhones.
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const SLIDE_IN = {
   animationName: { from: { opacity: 0, transform: [{ translateY: 48 }] } },
   animationDuration: 180,
@@ -20,7 +32,7 @@ const SLIDE_IN = {
 };
 
 /**
- * A bottom sheet, open for as long as it is mounted.
+ * A bottom sheet (a centered dialog on a tablet), open for as long as it is mounted.
  *
  * @param props.isScrollable False for a full-height sheet whose child is a list that scrolls and pads itself.
  */
@@ -28,17 +40,30 @@ export function Sheet({ title, isScrollable = true, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const isTablet = useIsTablet();
+  const bottomInset = isTablet ? 0 : insets.bottom;
+
+  // KeyboardAvoidingView does not react to a keyboard that was open before it mounted.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.overlay,
+          isTablet && styles.dialogOverlay,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
       >
         <Pressable
           aria-hidden
@@ -50,6 +75,7 @@ export function Sheet({ title, isScrollable = true, onClose, children }) {
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
+            isTablet && styles.dialog,
             !isScrollable && styles.fullHeight,
             !isMotionReduced && SLIDE_IN,
           ]}
@@ -76,13 +102,13 @@ export function Sheet({ title, isScrollable = true, onClose, children }) {
               alwaysBounceVertical={false}
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: insets.bottom + spacing.screen },
+                { paddingBottom: bottomInset + spacing.screen },
               ]}
             >
               {children}
             </ScrollView>
           ) : (
-            <View style={[styles.fullHeight, { paddingBottom: insets.bottom }]}>
+            <View style={[styles.fullHeight, { paddingBottom: bottomInset }]}>
               {children}
             </View>
           )}
@@ -107,15 +133,23 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,
   },
+  dialogOverlay: { justifyContent: 'center' },
+  dialog: {
+    maxWidth: maxPanelWidth,
+    maxHeight: MAX_DIALOG_HEIGHT,
+    marginBottom: spacing.xxl,
+    borderRadius: radii.sheet,
+    overflow: 'hidden',
+  },
   fullHeight: { flex: 1 },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingTop: spacing.md,
     paddingLeft: spacing.screen,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   content: {
     gap: spacing.md,
     paddingTop: spacing.sm,

@@ -4,6 +4,7 @@ import {
   selectFirstSyncProgress,
   selectIsOffline,
   selectNotSavedItems,
+  selectSyncErrorCode,
 } from '../state';
 import { strings } from '../translations';
 import { AppText } from './AppText';
@@ -15,6 +16,7 @@ import { ProgressBar } from './ProgressBar';
 export function SyncNotices() {
   const navigation = useNavigation();
   const isOffline = useSelector(selectIsOffline);
+  const hasSyncFailed = useSelector(selectSyncErrorCode) !== null;
   const firstSyncProgress = useSelector(selectFirstSyncProgress);
   const notSavedCount = useSelector(selectNotSavedItems).length;
   return (
@@ -22,7 +24,7 @@ export function SyncNotices() {
       {isOffline && (
         <Notice icon="cloud-offline-outline" message={strings.sync.offline} />
       )}
-      {!isOffline && firstSyncProgress !== null && (
+      {!isOffline && !hasSyncFailed && firstSyncProgress !== null && (
         <Card>
           <AppText variant="bodySmall">
             {strings.sync.downloadingHistory}

@@ -1,15 +1,37 @@
-import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { countCharacters } from '../domain';
+import { FormViewportContext } from '../hooks/useFormViewport';
 import { typography, useTheme } from '../theme';
 import { strings } from '../translations';
 import { AppText } from './AppText';
 import { Field, useFieldStyles } from './Field';
 
 const COUNTER_THRESHOLD = 0.8;
+const MULTILINE_HEIGHT = 140;
+const LABEL_AND_MESSAGE_HEIGHT = 52;
+
+/** A multiline input never outgrows the space above the keyboard, so it keeps its own caret in view. */
+function getMultilineBounds({ maxFieldHeight }, fontScale) {
+  const minHeight = Math.min(MULTILINE_HEIGHT * fontScale, maxFieldHeight);
+  return {
+    minHeight,
+    maxHeight: Math.max(
+      minHeight,
+      maxFieldHeight - LABEL_AND_MESSAGE_HEIGHT * fontScale,
+    ),
+  };
+}
 
 /** @param {number} props.maxCharacters Shows a counter near and over the limit. Input is never truncated. */
 export function TextField({
+  ref,
   label,
   hint,
   error,
@@ -23,6 +45,11 @@ export function TextField({
 }) {
   const fieldStyles = useFieldStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const viewport = useContext(FormViewportContext);
+  const fieldRef = useRef(null);
+  const inputRef = useRef(null);
+  const [fieldHeight, setFieldHeight] = useState(0);
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(value);
   const isOverLimit = characterCount > maxCharacters;
@@ -36,6 +63,14 @@ export function TextField({
     </AppText>
   );
 
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (isFocused) {
+      viewport?.revealField(fieldRef.current, inputRef.current);
+    }
+  }, [isFocused, viewport, fieldHeight]);
+
   function handleBlur() {
     setIsFocused(false);
     onBlur?.();
@@ -43,6 +78,8 @@ export function TextField({
 
   return (
     <Field
+      ref={fieldRef}
+      onLayout={({ nativeEvent }) => setFieldHeight(nativeEvent.layout.height)}
       label={label}
       hint={hint}
       error={errorMessage}
@@ -50,6 +87,7 @@ export function TextField({
       style={style}
     >
       <TextInput
+        ref={inputRef}
         aria-label={label}
         value={value}
         multiline={multiline}
@@ -60,7 +98,9 @@ export function TextField({
         style={[
           fieldStyles.input,
           multiline ? styles.multiline : styles.singleLine,
+          multiline && viewport && getMultilineBounds(viewport, fontScale),
           { color: colors.text },
+          inputProps.readOnly && fieldStyles.readOnlyInput,
           isFocused && fieldStyles.focusedInput,
           errorMessage && fieldStyles.invalidInput,
           inputStyle,
@@ -79,7 +119,7 @@ const styles = StyleSheet.create({
   },
   multiline: {
     ...typography.bodyLarge,
-    minHeight: 140,
+    minHeight: MULTILINE_HEIGHT,
     textAlignVertical: 'top',
   },
 });

@@ -1,8 +1,10 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 import { strings } from '../translations';
 import { DateTimeField } from './DateTimeField';
+
+const MIN_FIELD_WIDTH = 133;
 
 /** Two react-hook-form time fields whose end must come after the start. */
 export function TimeRangeFields({ control, startName, endName, disabled }) {
@@ -19,6 +21,11 @@ export function TimeRangeFields({ control, startName, endName, disabled }) {
         endTime > values[startName] || strings.schedule.endTooEarly,
     },
   });
+  const fieldStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
   return (
     <View style={styles.row}>
       <DateTimeField
@@ -27,7 +34,7 @@ export function TimeRangeFields({ control, startName, endName, disabled }) {
         value={start.value}
         onChange={start.onChange}
         disabled={disabled}
-        style={styles.field}
+        style={fieldStyle}
       />
       <DateTimeField
         mode="time"
@@ -36,7 +43,7 @@ export function TimeRangeFields({ control, startName, endName, disabled }) {
         onChange={end.onChange}
         error={fieldState.error?.message}
         disabled={disabled}
-        style={styles.field}
+        style={fieldStyle}
       />
     </View>
   );
@@ -44,5 +51,4 @@ export function TimeRangeFields({ control, startName, endName, disabled }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  field: { flexGrow: 1, flexBasis: 140 },
 });

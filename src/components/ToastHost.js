@@ -1,10 +1,10 @@
-import { useEffect } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {
   createStyles,
-  maxContentWidth,
+  maxPanelWidth,
   minTouchTarget,
   radii,
   spacing,
@@ -17,7 +17,11 @@ const ACTION_DURATION_MS = 7000;
 // Clears both the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 84;
 
+const FLOATING_BUTTON_OFFSET = 56;
+
 let isSuppressed = false;
+let floatingButtonCount = 0;
+const floatingButtonListeners = new Set();
 
 export function showToast(message, { actionLabel, onAction } = {}) {
   if (isSuppressed) {
@@ -46,8 +50,28 @@ export function useToastSuppression() {
   }, []);
 }
 
+function changeFloatingButtonCount(difference) {
+  floatingButtonCount += difference;
+  floatingButtonListeners.forEach(listener => listener());
+}
+
+/** Moves toasts above a floating button until the returned function is called. */
+export function raiseToasts() {
+  changeFloatingButtonCount(1);
+  return () => changeFloatingButtonCount(-1);
+}
+
+function subscribeToFloatingButtons(listener) {
+  floatingButtonListeners.add(listener);
+  return () => floatingButtonListeners.delete(listener);
+}
+
 function ToastBar({ message, actionLabel, onAction }) {
   const styles = useStyles();
+  const isRaised = useSyncExternalStore(
+    subscribeToFloatingButtons,
+    () => floatingButtonCount > 0,
+  );
 
   function runAction() {
     hideToast();
@@ -55,11 +79,12 @@ function ToastBar({ message, actionLabel, onAction }) {
   }
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isRaised && styles.raisedContainer]}>
       <View role="status" style={styles.bar}>
         <AppText
           variant="bodySmall"
           color="onInverseSurface"
+          maxFontSizeMultiplier={1.4}
           style={styles.message}
         >
           {message}
@@ -104,9 +129,10 @@ export function ToastHost() {
 const useStyles = createStyles(({ colors, shadows }) => ({
   container: {
     width: '100%',
-    maxWidth: maxContentWidth,
+    maxWidth: maxPanelWidth,
     paddingHorizontal: spacing.screen,
   },
+  raisedContainer: { marginBottom: FLOATING_BUTTON_OFFSET },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,13 +17,16 @@ export { Checklist } from './Checklist';
 export { ChildSwitcher } from './ChildSwitcher';
 export { Chip } from './Chip';
 export { ChipRow } from './ChipRow';
-export { ConfirmSheet } from './ConfirmSheet';
+export { Columns } from './Columns';
+export { Confirmation, ConfirmSheet } from './ConfirmSheet';
 export { CopyButton } from './CopyButton';
 export { DateTimeField } from './DateTimeField';
 export { DraftHeader } from './DraftHeader';
 export { EmptyState } from './EmptyState';
 export { Field } from './Field';
 export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
+export { FormFrame } from './FormFrame';
+export { FormScreen } from './FormScreen';
 export { FormTextField } from './FormTextField';
 export { HazardWarnings } from './HazardWarnings';
 export { HistoryLoadingState } from './HistoryLoadingState';
@@ -60,6 +63,7 @@ export { SwitchRow } from './SwitchRow';
 export { SyncNotices } from './SyncNotices';
 export { TextField } from './TextField';
 export { Thumbnail } from './Thumbnail';
+export { TimeRangeFields } from './TimeRangeFields';
 export {
   hideToast,
   showToast,
@@ -68,6 +72,5 @@ export {
 } from './ToastHost';
 export { Touchable } from './Touchable';
 export { UnsentChangesNotice } from './UnsentChangesNotice';
+export { VirtualList } from './VirtualList';
 export { WidgetPublisher } from './WidgetPublisher';
-export { FormScreen } from './FormScreen';
-export { TimeRangeFields } from './TimeRangeFields';

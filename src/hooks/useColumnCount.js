@@ -1,17 +1,17 @@
 import { useWindowDimensions } from 'react-native';
-import { maxContentWidth } from '../theme';
+import { useContentWidth } from './useContentWidth';
+import { useIsLargeText } from './useIsLargeText';
 
-const MIN_COLUMN_WIDTH = 140;
-const MAX_COLUMN_COUNT = 3;
+const MIN_TABLET_COLUMN_WIDTH = 190;
 
-/** Columns in a grid of picture tiles: two on a phone, three on a tablet, one with very large text. */
+/** Columns in a grid of picture tiles: two on a phone, more on a tablet, one with very large text. */
 export function useColumnCount() {
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = Math.floor(
-    Math.min(width, maxContentWidth) / (MIN_COLUMN_WIDTH * fontScale),
-  );
-  return Math.max(
-    1,
-    Math.min(columnCount, width < maxContentWidth ? 2 : MAX_COLUMN_COUNT),
-  );
+  const { fontScale } = useWindowDimensions();
+  const { contentWidth } = useContentWidth('wide');
+  return useIsLargeText()
+    ? 1
+    : Math.max(
+        2,
+        Math.floor(contentWidth / (MIN_TABLET_COLUMN_WIDTH * fontScale)),
+      );
 }

@@ -1,5 +1,12 @@
 export { getTextTint } from './getTextTint';
-export { maxContentWidth, minTouchTarget, radii, spacing } from './layout';
+export {
+  maxContentWidth,
+  maxPanelWidth,
+  maxWideContentWidth,
+  minTouchTarget,
+  radii,
+  spacing,
+} from './layout';
 export { materialColors } from './materialColors';
 export { palette } from './palette';
 export { fontFamilies, typography } from './typography';

@@ -14,3 +14,9 @@ export const minTouchTarget = { adult: 44, child: 60 };
 
 /** Width of the centered content column on tablets. */
 export const maxContentWidth = 680;
+
+/** The same for screens with a grid or two columns. */
+export const maxWideContentWidth = 1080;
+
+/** Width of a form, a dialog or a footer's buttons on tablets. */
+export const maxPanelWidth = 540;

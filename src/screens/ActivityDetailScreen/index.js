@@ -6,12 +6,13 @@ import {
   AppText,
   AreaLabel,
   Checklist,
+  ChildSwitcher,
+  Columns,
   HazardWarnings,
   isActivityReadable,
   ReadOnlyNotice,
   SafetyNotes,
   SceneScreen,
-  ChildSwitcher,
   Screen,
   ScreenHeader,
   ScreenTitle,
@@ -41,6 +42,7 @@ export function ActivityDetailScreen({ route }) {
   }
   return (
     <SceneScreen
+      columnSize="wide"
       scene={activity.illustration}
       area={activity.area}
       headerActions={<ChildSwitcher />}
@@ -59,21 +61,31 @@ export function ActivityDetailScreen({ route }) {
       </View>
       <ReadOnlyNotice child={child} />
       <HazardWarnings childId={child?.id} activityId={activity.id} />
-      <ReadinessCard child={child} activity={activity} />
-      <SafetyNotes notes={activity.safety} />
-      <View style={styles.section}>
-        <SectionHeader title={strings.activities.materials} />
-        <Checklist items={activity.materials} />
-      </View>
-      <View style={styles.section}>
-        <SectionHeader title={strings.activities.preparation} />
-        <AppText>{activity.preparation}</AppText>
-      </View>
-      <View style={styles.section}>
-        <SectionHeader title={strings.activities.steps} />
-        <StepList activity={activity} />
-      </View>
-      <ObservationTips activity={activity} />
+      <Columns
+        first={
+          <>
+            <ReadinessCard child={child} activity={activity} />
+            <SafetyNotes notes={activity.safety} />
+            <View style={styles.section}>
+              <SectionHeader title={strings.activities.materials} />
+              <Checklist items={activity.materials} />
+            </View>
+            <View style={styles.section}>
+              <SectionHeader title={strings.activities.preparation} />
+              <AppText>{activity.preparation}</AppText>
+            </View>
+          </>
+        }
+        second={
+          <>
+            <View style={styles.section}>
+              <SectionHeader title={strings.activities.steps} />
+              <StepList activity={activity} />
+            </View>
+            <ObservationTips activity={activity} />
+          </>
+        }
+      />
       <ActivityLinks
         title={strings.activities.prerequisites}
         activityIds={activity.prerequisiteIds}

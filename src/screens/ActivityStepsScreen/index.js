@@ -13,6 +13,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Scene } from '../../illustrations';
 import { selectActivityById, selectSelectedChild } from '../../state';
 import { createStyles, radii, spacing } from '../../theme';
@@ -35,6 +36,7 @@ export function ActivityStepsScreen({ navigation, route }) {
   const activity = useSelector(state =>
     selectActivityById(state, route.params.activityId),
   );
+  const isTablet = useIsTablet();
   const child = useSelector(selectSelectedChild);
   const [pageIndex, setPageIndex] = useState(0);
 
@@ -92,7 +94,7 @@ export function ActivityStepsScreen({ navigation, route }) {
         <Scene
           scene={activity.illustration}
           area={activity.area}
-          style={{ height: height * 0.22 }}
+          style={{ height: height * (isTablet ? 0.42 : 0.22) }}
         />
       </View>
       <AppText role="heading" variant="heading" color="accent">

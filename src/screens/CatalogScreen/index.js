@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -6,6 +5,7 @@ import {
   Screen,
   ScreenHeader,
   SegmentedControl,
+  VirtualList,
 } from '../../components';
 import { ENVIRONMENTS } from '../../domain';
 import { useColumnCount } from '../../hooks/useColumnCount';
@@ -38,10 +38,12 @@ export function CatalogScreen() {
 
   return (
     <Screen
+      columnSize="wide"
       isScrollable={false}
       header={
         <ScreenHeader title={strings.activities.title}>
           <SegmentedControl
+            isInline
             label={strings.activities.ages}
             options={ENVIRONMENT_OPTIONS}
             value={search.environment}
@@ -50,15 +52,12 @@ export function CatalogScreen() {
         </ScreenHeader>
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={search.results}
         renderItem={renderTile}
         keyExtractor={activity => activity.id}
         numColumns={columnCount}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
@@ -84,6 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen - TILE_MARGIN,
     paddingBottom: spacing.lg,
   },
-  fullWidthRow: { paddingHorizontal: TILE_MARGIN, paddingTop: spacing.xs },
+  fullWidthRow: { paddingHorizontal: TILE_MARGIN, paddingVertical: spacing.xs },
   tile: { margin: TILE_MARGIN },
 });

@@ -1,10 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import {
-  Button,
+  FormFrame,
   FormTextField,
-  Notice,
-  Screen,
   ScreenHeader,
   ScreenTitle,
 } from '../../components';
@@ -19,17 +17,14 @@ export function CreateFamilyScreen() {
   const creation = useAsyncAction(({ name }) => dispatch(createFamily(name)));
   const submitForm = handleSubmit(creation.run);
   return (
-    <Screen
+    <FormFrame
       header={<ScreenHeader />}
-      footer={
-        <Button
-          label={strings.onboarding.continue}
-          isLoading={creation.isRunning}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={strings.onboarding.continue}
+      submission={creation}
+      onSubmit={submitForm}
     >
       <ScreenTitle
+        illustration="createFamily"
         title={strings.onboarding.createTitle}
         description={strings.onboarding.createDescription}
       />
@@ -45,9 +40,6 @@ export function CreateFamilyScreen() {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      {creation.errorMessage && (
-        <Notice tone="danger" message={creation.errorMessage} />
-      )}
-    </Screen>
+    </FormFrame>
   );
 }

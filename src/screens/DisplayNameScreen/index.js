@@ -1,10 +1,8 @@
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Button,
+  FormFrame,
   FormTextField,
-  Notice,
-  Screen,
   ScreenHeader,
   ScreenTitle,
 } from '../../components';
@@ -29,15 +27,10 @@ export function DisplayNameScreen({ navigation }) {
   const submitForm = handleSubmit(update.run);
 
   return (
-    <Screen
+    <FormFrame
       header={<ScreenHeader isModal />}
-      footer={
-        <Button
-          label={strings.common.save}
-          isLoading={update.isRunning}
-          onPress={submitForm}
-        />
-      }
+      submission={update}
+      onSubmit={submitForm}
     >
       <ScreenTitle
         title={strings.settings.nameTitle}
@@ -54,10 +47,7 @@ export function DisplayNameScreen({ navigation }) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      {update.errorMessage && (
-        <Notice tone="danger" message={update.errorMessage} />
-      )}
       {discardSheet}
-    </Screen>
+    </FormFrame>
   );
 }

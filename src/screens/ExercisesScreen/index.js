@@ -1,8 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Chip, ChipRow, Screen, ScreenHeader } from '../../components';
+import {
+  AppText,
+  Chip,
+  ChipRow,
+  Screen,
+  ScreenHeader,
+  VirtualList,
+} from '../../components';
 import { exerciseKinds, exerciseSummaries } from '../../exercises/registry';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { spacing } from '../../theme';
@@ -15,7 +20,6 @@ const TILE_MARGIN = spacing.md / 2;
 
 export function ExercisesScreen({ navigation }) {
   const columnCount = useColumnCount();
-  const isFocused = useIsFocused();
   const [selectedKind, setSelectedKind] = useState(null);
   const [lastOpenedId, setLastOpenedId] = useState(null);
 
@@ -29,7 +33,7 @@ export function ExercisesScreen({ navigation }) {
 
   return (
     <Screen
-      isWide
+      columnSize="wide"
       isScrollable={false}
       header={<ScreenHeader title={strings.exercises.title} />}
     >
@@ -51,7 +55,7 @@ export function ExercisesScreen({ navigation }) {
           ))}
         </ChipRow>
       </View>
-      <FlashList
+      <VirtualList
         // Remounting returns the list to its top.
         key={selectedKind}
         data={exerciseSummaries.filter(
@@ -77,7 +81,7 @@ export function ExercisesScreen({ navigation }) {
           </AppText>
         }
       />
-      {isFocused && lastOpenedId && (
+      {lastOpenedId && (
         <RelatedActivityLink
           exerciseId={lastOpenedId}
           onDismiss={() => setLastOpenedId(null)}

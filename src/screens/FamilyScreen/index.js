@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import {
   Button,
+  Columns,
   IconButton,
   NoChildState,
   NotificationPrompt,
@@ -24,10 +25,16 @@ function FamilyDetails({ family, onInvite }) {
     <>
       <SyncNotices />
       <FamilyBanner family={family} />
-      <ChildList />
-      <MemberList family={family} onInvite={onInvite} />
-      <NotificationPrompt />
-      <InviteSection family={family} />
+      <Columns
+        first={
+          <>
+            <ChildList />
+            <MemberList family={family} onInvite={onInvite} />
+            <NotificationPrompt />
+          </>
+        }
+        second={<InviteSection family={family} />}
+      />
       <Button
         variant="dangerText"
         label={strings.family.leave}
@@ -46,6 +53,7 @@ export function FamilyScreen({ navigation }) {
   const scrollViewRef = useRef(null);
   return (
     <Screen
+      columnSize="wide"
       ref={scrollViewRef}
       refreshControl={refreshControl}
       header={

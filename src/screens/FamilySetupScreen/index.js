@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, Screen, ScreenTitle } from '../../components';
+import { Button, Columns, Screen, ScreenTitle } from '../../components';
 import { selectRemovalNotice, signOut } from '../../state';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';
@@ -15,22 +15,30 @@ export function FamilySetupScreen({ navigation }) {
   }
   return (
     <Screen contentStyle={styles.content}>
-      <ScreenTitle
-        title={strings.onboarding.setupTitle}
-        description={strings.onboarding.setupDescription}
-      />
-      <SetupOption
-        illustration="createFamily"
-        title={strings.onboarding.createFamily}
-        description={strings.onboarding.createFamilyDescription}
-        onPress={() => navigation.navigate('CreateFamily')}
-      />
-      <SetupOption
-        illustration="joinFamily"
-        title={strings.onboarding.joinFamily}
-        description={strings.onboarding.joinFamilyDescription}
-        onPress={() => navigation.navigate('JoinFamily')}
-      />
+      <View style={styles.options}>
+        <ScreenTitle
+          title={strings.onboarding.setupTitle}
+          description={strings.onboarding.setupDescription}
+        />
+        <Columns
+          first={
+            <SetupOption
+              illustration="createFamily"
+              title={strings.onboarding.createFamily}
+              description={strings.onboarding.createFamilyDescription}
+              onPress={() => navigation.navigate('CreateFamily')}
+            />
+          }
+          second={
+            <SetupOption
+              illustration="joinFamily"
+              title={strings.onboarding.joinFamily}
+              description={strings.onboarding.joinFamilyDescription}
+              onPress={() => navigation.navigate('JoinFamily')}
+            />
+          }
+        />
+      </View>
       <View style={styles.accountActions}>
         <Button
           variant="text"
@@ -49,11 +57,11 @@ export function FamilySetupScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   content: { paddingTop: spacing.xxl },
+  options: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   accountActions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacing.xl,
-    marginTop: 'auto',
   },
 });

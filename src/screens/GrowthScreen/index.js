@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,6 +14,7 @@ import {
   ScreenTitle,
   SegmentedControl,
   SyncNotices,
+  VirtualList,
 } from '../../components';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { selectGrowthRecords, selectSelectedChild } from '../../state';
@@ -31,9 +31,9 @@ export function GrowthScreen({ navigation }) {
   const child = useSelector(selectSelectedChild);
   const records = useSelector(state => selectGrowthRecords(state, child?.id));
   const refreshControl = useRefreshControl();
-  const [measure, setMeasure] = useState(
-    records[0]?.heightCm === null ? 'weightKg' : 'heightCm',
-  );
+  const [chosenMeasure, setChosenMeasure] = useState(null);
+  const measure =
+    chosenMeasure ?? (records[0]?.heightCm === null ? 'weightKg' : 'heightCm');
   const isEditable = Boolean(child) && !child.isReadOnly;
   const openForm = recordId => navigation.navigate('GrowthForm', { recordId });
 
@@ -43,10 +43,11 @@ export function GrowthScreen({ navigation }) {
         <ScreenTitle title={strings.growth.title} />
         {records.length > 0 && (
           <SegmentedControl
+            isInline
             label={strings.growth.measure}
             options={MEASURE_OPTIONS}
             value={measure}
-            onChange={setMeasure}
+            onChange={setChosenMeasure}
           />
         )}
       </View>
@@ -75,7 +76,7 @@ export function GrowthScreen({ navigation }) {
         )
       }
     >
-      <FlashList
+      <VirtualList
         data={records}
         keyExtractor={record => record.id}
         renderItem={({ item, index }) => (
@@ -86,7 +87,6 @@ export function GrowthScreen({ navigation }) {
             onPress={isEditable ? () => openForm(item.id) : undefined}
           />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}
@@ -95,7 +95,11 @@ export function GrowthScreen({ navigation }) {
             <EmptyState
               illustration="emptyGrowth"
               title={strings.growth.emptyTitle}
-              message={strings.growth.emptyMessage(child.name)}
+              message={
+                child.isReadOnly
+                  ? strings.growth.readOnlyEmptyMessage(child.name)
+                  : strings.growth.emptyMessage(child.name)
+              }
             />
           ) : (
             <NoChildState />

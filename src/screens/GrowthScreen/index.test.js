@@ -33,6 +33,17 @@ test.each([1, 200])('the chart plots %d records', async recordCount => {
   ).toBeOnTheScreen();
 });
 
+test('a first record without a height opens the weight chart', async () => {
+  await renderGrowth();
+  await pressControl('Add record');
+
+  await saveWeight('6.5');
+
+  expect(
+    await screen.findByRole('img', { name: /^Weight chart/ }),
+  ).toBeOnTheScreen();
+});
+
 test('a weight with a decimal comma is saved', async () => {
   const { server } = await renderGrowth();
   await pressControl('Add record');

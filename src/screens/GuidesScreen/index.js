@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   AppText,
@@ -12,8 +11,11 @@ import {
   SegmentedControl,
   Skeleton,
   Thumbnail,
+  VirtualList,
 } from '../../components';
 import { getGuideArea } from '../../domain';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { selectGuides, selectGuidesStatus } from '../../state';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';
@@ -22,9 +24,15 @@ const TOPIC_OPTIONS = Object.entries(strings.guides.topics).map(
   ([value, label]) => ({ value, label }),
 );
 
+const CARD_MARGIN = 5;
+const MAX_GRID_FONT_SCALE = 1.5;
+
 export function GuidesScreen({ navigation }) {
+  const { fontScale } = useWindowDimensions();
   const guides = useSelector(selectGuides);
   const guidesStatus = useSelector(selectGuidesStatus);
+  const isTablet = useIsTablet();
+  const isLargeText = useIsLargeText();
   const [topic, setTopic] = useState('hard_moments');
 
   const renderGuide = ({ item: guide }) => (
@@ -34,11 +42,13 @@ export function GuidesScreen({ navigation }) {
       onPress={() => navigation.navigate('GuideReader', { guideId: guide.id })}
       style={styles.row}
     >
-      <Thumbnail
-        scene={guide.illustration}
-        area={getGuideArea(guide, guides)}
-        size={88}
-      />
+      {!isLargeText && (
+        <Thumbnail
+          scene={guide.illustration}
+          area={getGuideArea(guide, guides)}
+          size={isTablet ? 120 : 88}
+        />
+      )}
       <View style={styles.text}>
         <AppText variant="subheading">{guide.title}</AppText>
         <AppText variant="caption" color="textMuted">
@@ -49,12 +59,12 @@ export function GuidesScreen({ navigation }) {
   );
 
   return (
-    <Screen isScrollable={false} header={<ScreenHeader />}>
-      <FlashList
+    <Screen columnSize="wide" isScrollable={false} header={<ScreenHeader />}>
+      <VirtualList
         data={guides.filter(guide => guide.topic === topic)}
         renderItem={renderGuide}
+        numColumns={isTablet && fontScale < MAX_GRID_FONT_SCALE ? 2 : 1}
         keyExtractor={guide => guide.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -89,19 +99,25 @@ export function GuidesScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  list: {
+    paddingHorizontal: spacing.screen - CARD_MARGIN,
+    paddingBottom: spacing.screen,
+  },
   header: {
     gap: spacing.lg,
+    paddingHorizontal: CARD_MARGIN,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginBottom: 10,
+    marginHorizontal: CARD_MARGIN,
+    marginBottom: 2 * CARD_MARGIN,
     padding: 10,
   },
   text: { flex: 1, gap: 2 },
-  disclaimer: { paddingTop: spacing.sm },
+  disclaimer: { paddingHorizontal: CARD_MARGIN, paddingTop: spacing.sm },
 });

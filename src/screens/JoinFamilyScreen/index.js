@@ -2,9 +2,8 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import {
-  Button,
+  FormFrame,
   Notice,
-  Screen,
   ScreenHeader,
   ScreenTitle,
   TextField,
@@ -30,21 +29,20 @@ export function JoinFamilyScreen() {
   const joining = useAsyncAction(({ code }) => dispatch(joinFamily(code)));
   const submitForm = handleSubmit(joining.run);
   return (
-    <Screen
+    <FormFrame
       header={<ScreenHeader />}
-      footer={
-        <Button
-          label={strings.onboarding.join}
-          isLoading={joining.isRunning}
-          onPress={submitForm}
-        />
-      }
+      submitLabel={strings.onboarding.join}
+      // The error is shown under the field.
+      submission={{ isRunning: joining.isRunning }}
+      onSubmit={submitForm}
     >
       <ScreenTitle
+        illustration="joinFamily"
         title={strings.onboarding.joinTitle}
         description={strings.onboarding.joinDescription}
       />
       <TextField
+        ref={field.ref}
         label={strings.onboarding.inviteCode}
         value={field.value}
         onChangeText={field.onChange}
@@ -59,7 +57,7 @@ export function JoinFamilyScreen() {
         inputStyle={styles.code}
       />
       <Notice icon="time-outline" message={strings.onboarding.inviteCodeHint} />
-    </Screen>
+    </FormFrame>
   );
 }
 

@@ -3,12 +3,10 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import {
-  Button,
   DraftHeader,
+  FormFrame,
   FormTextField,
-  Notice,
   ReadOnlyNotice,
-  Screen,
   ScreenTitle,
 } from '../../components';
 import {
@@ -73,24 +71,12 @@ export function ReflectionFormScreen({ navigation, route }) {
     closeScreen(navigation);
   });
 
-  const footer = (
-    <>
-      {saving.errorMessage && (
-        <Notice tone="danger" message={saving.errorMessage} />
-      )}
-      <Button
-        label={strings.common.save}
-        disabled={child?.isReadOnly}
-        isLoading={saving.isRunning}
-        onPress={form.handleSubmit(saving.run)}
-      />
-    </>
-  );
-
   return (
-    <Screen
+    <FormFrame
       header={<DraftHeader draftKey={draftKey} draftStatus={draftStatus} />}
-      footer={footer}
+      submission={saving}
+      onSubmit={form.handleSubmit(saving.run)}
+      isSubmitDisabled={child?.isReadOnly}
     >
       <ScreenTitle
         title={
@@ -115,7 +101,7 @@ export function ReflectionFormScreen({ navigation, route }) {
         style={styles.field}
         inputStyle={styles.input}
       />
-    </Screen>
+    </FormFrame>
   );
 }
 

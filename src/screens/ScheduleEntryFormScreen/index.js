@@ -4,6 +4,7 @@ import {
   FormScreen,
   FormTextField,
   ScreenTitle,
+  showToast,
   TimeRangeFields,
 } from '../../components';
 import { LIMITS } from '../../domain';
@@ -38,12 +39,14 @@ export function ScheduleEntryFormScreen({ route }) {
   };
   const form = useForm({ defaultValues: { title, weekday, start, end } });
 
-  function saveEntry(values) {
-    return dispatch(
+  async function saveEntry(values) {
+    await dispatch(
       entry
         ? updateScheduleEntry(entry.id, getChangedFields(entry, values))
         : createScheduleEntry({ id: newEntryId, childId: child.id, ...values }),
     );
+    // The schedule may be showing another day.
+    showToast(strings.schedule.saved(strings.common.weekdays[values.weekday]));
   }
 
   const deletion = entry && {

@@ -80,6 +80,7 @@ export function ScheduleScreen({ navigation }) {
 
   return (
     <Screen
+      columnSize="wide"
       refreshControl={refreshControl}
       header={
         <ScreenHeader>

@@ -6,6 +6,7 @@ import {
   Screen,
   SyncNotices,
 } from '../../components';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { selectSelectedChild } from '../../state';
 import { spacing } from '../../theme';
@@ -19,9 +20,15 @@ import { UpcomingSchool } from './components/UpcomingSchool';
 
 export function TodayScreen() {
   const child = useSelector(selectSelectedChild);
+  const isTablet = useIsTablet();
   const refreshControl = useRefreshControl();
   return (
-    <Screen header={<TodayHeader />} refreshControl={refreshControl}>
+    <Screen
+      columnSize="wide"
+      header={<TodayHeader />}
+      contentStyle={isTablet && styles.tabletContent}
+      refreshControl={refreshControl}
+    >
       <View style={styles.greeting}>
         <Greeting />
         {child && <UpcomingSchool child={child} />}
@@ -43,5 +50,6 @@ export function TodayScreen() {
 }
 
 const styles = StyleSheet.create({
+  tabletContent: { gap: spacing.xl },
   greeting: { gap: spacing.xs },
 });

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { selectReadiness, selectShelfItems } from '../../state';
+import { act, screen } from '@testing-library/react-native';
+import { selectReadiness, selectShelfItems, synchronize } from '../../state';
 import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
@@ -40,6 +40,21 @@ test('a suggestion is marked "not yet" from its card', async () => {
   await pressControl('Not yet for Pouring water');
 
   expect(select(selectReadiness, CHILD_ID, ACTIVITY_ID)).toBe('not_yet');
+});
+
+test.each([
+  ['no mark', []],
+  ['the earlier mark', [buildReadinessMark({ value: 'ready' })]],
+])('Undo of "not yet" restores %s', async (_description, readinessMark) => {
+  const { dispatch, server } = await renderApp({ records: { readinessMark } });
+  await pressControl('Not yet for Pouring water');
+
+  await pressControl('Undo');
+  await act(() => dispatch(synchronize()));
+
+  expect(server.listRecords('readinessMark')).toMatchObject(
+    readinessMark.map(({ value }) => ({ value })),
+  );
 });
 
 test('shows the school block in progress', async () => {

@@ -1,4 +1,5 @@
 import { formatCount } from './formatCount';
+import { formatList } from './formatList';
 
 const HAZARDS = {
   small_parts: 'small parts',
@@ -13,11 +14,6 @@ const HAZARDS = {
   fall: 'a risk of falls',
   sleep: 'a place that isn’t safe for sleep',
 };
-
-const formatList = items =>
-  items.length > 1
-    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
-    : items[0];
 
 const formatHazards = hazards =>
   formatList(hazards.map(hazard => HAZARDS[hazard]));

@@ -1,4 +1,5 @@
 import { formatCount } from './formatCount';
+import { formatList } from './formatList';
 
 const ENVIRONMENTS = { '0-3': '0–3', '3-6': '3–6' };
 
@@ -21,6 +22,19 @@ function formatShortAge(ageMonths) {
   }
   const years = `${Math.floor(ageMonths / 12)} y`;
   return ageMonths % 12 === 0 ? years : `${years} ${ageMonths % 12} m`;
+}
+
+function formatDeleteMessage(counts) {
+  const records = [
+    [counts.observationCount, 'note'],
+    [counts.photoCount, 'photo'],
+    [counts.shelfItemCount, 'shelf activity', 'shelf activities'],
+    [counts.growthRecordCount, 'growth record'],
+    [counts.scheduleEntryCount, 'schedule entry', 'schedule entries'],
+  ]
+    .filter(([count]) => count > 0)
+    .map(countAndNouns => formatCount(...countAndNouns));
+  return `This removes ${formatList([...records, 'the profile'])} for everyone in the family. It can’t be undone.`;
 }
 
 export const children = {
@@ -61,12 +75,7 @@ export const children = {
 
   delete: 'Delete profile',
   deleteTitle: name => `Delete ${name}’s profile?`,
-  deleteMessage: counts =>
-    `This removes ${formatCount(counts.observationCount, 'note')}, ${formatCount(counts.photoCount, 'photo')}, ` +
-    `${formatCount(counts.shelfItemCount, 'shelf activity', 'shelf activities')}, ` +
-    `${formatCount(counts.growthRecordCount, 'growth record')} and ` +
-    `${formatCount(counts.scheduleEntryCount, 'schedule entry', 'schedule entries')} ` +
-    'for everyone in the family. It can’t be undone.',
+  deleteMessage: formatDeleteMessage,
   exportFirst: 'Export our records first',
   confirmDelete: 'Delete for everyone',
   deleted: name => `${name}’s profile was deleted`,

@@ -22,12 +22,16 @@ export const growth = {
     `${measure} chart in ${UNIT_NAMES[unit]}. Records shown: ${recordCount}. They are listed below.`,
   axisDateFormats: { days: 'MMM D', months: 'MMM YYYY' },
   notMeasured: measure => `No ${measure.toLowerCase()} has been recorded yet.`,
+  firstRecordHint: 'The line begins with your next record.',
   disclaimer:
     'A family record, not a medical assessment. Ask your child’s doctor about growth.',
   add: 'Add record',
   emptyTitle: 'A mark on the door frame',
   emptyMessage: name =>
     `Note ${name}’s height or weight now and then, and see the line grow.`,
+
+  readOnlyEmptyMessage: name =>
+    `With Plus, you can note ${name}’s height and weight here.`,
 
   newTitle: 'New record',
   editTitle: 'Edit record',

@@ -14,6 +14,7 @@ export const journal = {
   title: 'Journal',
   writeNote: 'Write a note',
   lookBack: 'Look back on this week',
+  lookBackOnLastWeek: 'Look back on last week',
   weekSummary: formatWeekSummary,
   draftWithoutText: 'No words yet',
   emptyTitle: 'Begin with a moment',

@@ -37,7 +37,7 @@ export const onboarding = {
 
   removedTitle: familyName =>
     familyName
-      ? `You’re no longer in ${familyName}`
+      ? `You’re no longer in “${familyName}”`
       : 'You’re no longer in this family',
   removedMessage:
     'Its records have been cleared from this phone. You can join again with a new code, or start a family of your own.',

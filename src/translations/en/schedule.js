@@ -29,6 +29,7 @@ export const schedule = {
   start: 'Starts',
   end: 'Ends',
   endTooEarly: 'Choose a time after the start.',
+  saved: weekday => `Saved for every ${weekday}`,
   delete: 'Delete entry',
   deleteTitle: 'Delete this entry?',
   deleteMessage: title =>

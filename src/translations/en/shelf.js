@@ -33,7 +33,7 @@ export const shelf = {
   addedToday: 'Added today',
   addedTodayBy: name => `Added today by ${name}`,
   outFor: dayCount => `Out for ${formatDuration(dayCount)}`,
-  noteCount: count => formatCount(count, 'note'),
+  noteCount: count => formatCount(count, 'note').replace(' ', '\u00A0'),
   finishedOn: date => `Finished ${date}`,
   locked: 'Opens with Plus',
   showEarlier: 'Show earlier activities',

@@ -11,7 +11,7 @@ export const today = {
   reasons: {
     ready: name => `You marked ${name} as ready`,
     unsure: name => `Try it, and see if ${name} is ready`,
-    recentArea: (name, area) => `You noted ${area.toLowerCase()} recently`,
+    recentArea: (name, area) => `Follows a recent ${area.toLowerCase()} note`,
     prerequisitesFinished: name => `Builds on what ${name} finished`,
     age: name => `A good fit for ${name}’s age`,
   },

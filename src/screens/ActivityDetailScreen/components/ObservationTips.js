@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, ListGroup } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 
 export function ObservationTips({ activity }) {
   const iconColor = useTheme().colors.areas[activity.area].text;
+  const isLargeText = useIsLargeText();
   const tips = [
     {
       icon: 'leaf-outline',
@@ -31,7 +33,7 @@ export function ObservationTips({ activity }) {
     <ListGroup>
       {tips.map(({ icon, title, text }) => (
         <View key={title} style={styles.tip}>
-          <Icon name={icon} style={{ color: iconColor }} />
+          {!isLargeText && <Icon name={icon} style={{ color: iconColor }} />}
           <View style={styles.text}>
             <AppText role="heading" variant="bodyStrong">
               {title}

@@ -5,13 +5,15 @@ import {
   LoadErrorState,
   Skeleton,
 } from '../../../components';
+import { useColumnCount } from '../../../hooks/useColumnCount';
 import { selectCatalogStatus } from '../../../state';
 import { strings } from '../../../translations';
 
 export function CatalogEmptyState({ search }) {
   const catalogStatus = useSelector(selectCatalogStatus);
+  const columnCount = useColumnCount();
   if (catalogStatus === 'loading') {
-    return <Skeleton height={204} rowCount={3} columnCount={2} />;
+    return <Skeleton height={204} rowCount={3} columnCount={columnCount} />;
   }
   if (catalogStatus === 'error') {
     return <LoadErrorState />;

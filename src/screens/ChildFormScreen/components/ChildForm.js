@@ -45,6 +45,7 @@ export function ChildForm({ child, onDelete }) {
         <ScreenTitle title={strings.children.editTitle} />
       ) : (
         <ScreenTitle
+          illustration="newChild"
           title={strings.children.newTitle}
           description={strings.children.newDescription}
         />

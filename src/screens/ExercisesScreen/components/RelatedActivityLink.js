@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { View } from 'react-native';
 import { AppText, IconButton, Thumbnail, Touchable } from '../../../components';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
@@ -9,7 +10,8 @@ export function RelatedActivityLink({ exerciseId, onDismiss }) {
   const styles = useStyles();
   const openActivity = useOpenActivity();
   const activity = useRelatedActivity(exerciseId);
-  if (!activity) {
+  const isFocused = useIsFocused();
+  if (!activity || !isFocused) {
     return null;
   }
 

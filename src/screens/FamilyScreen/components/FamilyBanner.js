@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Badge, Card } from '../../../components';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { Scene } from '../../../illustrations';
 import {
   selectChildren,
@@ -22,9 +23,14 @@ export function FamilyBanner({ family }) {
   const childCount = useSelector(selectChildren).length;
   const memberCount = useSelector(selectMembers).length;
   const isPlusActive = useSelector(selectIsPlusActive);
+  const isTablet = useIsTablet();
   return (
     <Card isFlush>
-      <Scene scene={HOME_SCENE} area="practical" style={styles.picture} />
+      <Scene
+        scene={HOME_SCENE}
+        area="practical"
+        style={isTablet ? styles.tabletPicture : styles.picture}
+      />
       {isPlusActive && (
         <Badge
           icon="sparkles"
@@ -44,6 +50,7 @@ export function FamilyBanner({ family }) {
 
 const styles = StyleSheet.create({
   picture: { width: '100%', aspectRatio: 2.7 },
+  tabletPicture: { height: 200 },
   badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   text: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   Avatar,
@@ -7,13 +8,16 @@ import {
   ListRow,
   SectionHeader,
 } from '../../../components';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { selectIsOwner, selectMembers, selectUserId } from '../../../state';
+import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatDate } from '../../../utils/format';
 import { MemberSheet } from './MemberSheet';
 
 export function MemberList({ family, onInvite }) {
   const members = useSelector(selectMembers);
+  const isTablet = useIsTablet();
   const userId = useSelector(selectUserId);
   const isOwner = useSelector(selectIsOwner);
   // The sheet holds its own copy, because it outlives the record it removes.
@@ -43,6 +47,7 @@ export function MemberList({ family, onInvite }) {
               icon="ellipsis-horizontal"
               label={strings.family.manageMember(member.displayName)}
               onPress={() => setManagedMember(member)}
+              style={styles.menuButton}
             />
           )
         }
@@ -54,7 +59,8 @@ export function MemberList({ family, onInvite }) {
     <>
       <SectionHeader
         title={strings.family.members}
-        actionLabel={strings.family.invite}
+        // A tablet shows the invite code beside this list.
+        actionLabel={!isTablet && strings.family.invite}
         onAction={onInvite}
       />
       <ListGroup>{members.map(renderMember)}</ListGroup>
@@ -67,3 +73,7 @@ export function MemberList({ family, onInvite }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  menuButton: { marginHorizontal: -spacing.sm },
+});

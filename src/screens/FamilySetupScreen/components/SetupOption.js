@@ -12,7 +12,10 @@ export function SetupOption({ illustration, title, description, onPress }) {
       onPress={onPress}
       style={styles.card}
     >
-      <SpotIllustration name={illustration} size={height < 700 ? 72 : 140} />
+      <SpotIllustration
+        name={illustration}
+        size={height < 700 ? 72 : height / 6}
+      />
       <AppText variant="heading" align="center">
         {title}
       </AppText>

@@ -6,6 +6,7 @@ import {
   getUnits,
   validateMeasurement,
 } from '../../../domain';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { spacing, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 import { getRecordFields } from '../growthFormValues';
@@ -31,6 +32,7 @@ function getErrorText(measure, fields, unitSystem) {
 
 /** One input per unit of `measure`, validated together. */
 export function MeasurementFields({ measure, unitSystem }) {
+  const isLargeText = useIsLargeText();
   const { colors } = useTheme();
   const { field, fieldState } = useController({
     name: measure,
@@ -42,20 +44,23 @@ export function MeasurementFields({ measure, unitSystem }) {
   });
   return (
     <View style={styles.container}>
-      <View style={styles.row}>
-        {getUnits(measure, unitSystem).map(unit => (
+      <View style={isLargeText ? styles.stack : styles.row}>
+        {getUnits(measure, unitSystem).map((unit, index) => (
           <TextField
             key={unit}
+            ref={index === 0 ? field.ref : undefined}
             label={strings.growth.fieldLabel(
               strings.growth.measures[measure],
               unit,
             )}
             inputMode="decimal"
+            // iOS adds a Done bar to the decimal pad, which has no return key.
+            enterKeyHint="done"
             value={field.value[unit]}
             onChangeText={text =>
               field.onChange({ ...field.value, [unit]: text })
             }
-            style={styles.field}
+            style={!isLargeText && styles.field}
             inputStyle={fieldState.error && { borderColor: colors.danger }}
           />
         ))}
@@ -71,6 +76,7 @@ export function MeasurementFields({ measure, unitSystem }) {
 
 const styles = StyleSheet.create({
   container: { gap: 6 },
+  stack: { gap: spacing.lg },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   field: { flex: 1 },
 });

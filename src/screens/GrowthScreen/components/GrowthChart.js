@@ -3,10 +3,11 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path, Text } from 'react-native-svg';
 import { AppText } from '../../../components';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { typography, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHTS = { phone: 170, tablet: 300 };
 const VALUE_AXIS_WIDTH = 56;
 const PLOT_PADDING = 10;
 // With more points than this, markers would cover the line.
@@ -16,13 +17,13 @@ const MIN_DAY_COUNT_FOR_MONTH_LABELS = 90;
 /** @param props.chart A result of `layOutGrowthChart`. */
 export function GrowthChart({ chart, label }) {
   const { colors } = useTheme();
+  const height = useIsTablet() ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone;
   const [width, setWidth] = useState(0);
   const scaleX = x =>
     VALUE_AXIS_WIDTH +
     PLOT_PADDING +
     x * (width - VALUE_AXIS_WIDTH - 2 * PLOT_PADDING);
-  const scaleY = y =>
-    PLOT_PADDING + (1 - y) * (CHART_HEIGHT - 2 * PLOT_PADDING);
+  const scaleY = y => PLOT_PADDING + (1 - y) * (height - 2 * PLOT_PADDING);
 
   const { points, ticks, axisDates, dayCount, unit } = chart;
   const linePath = `M${points.map(({ x, y }) => `${scaleX(x)} ${scaleY(y)}`).join('L')}`;
@@ -40,7 +41,7 @@ export function GrowthChart({ chart, label }) {
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg width={width} height={CHART_HEIGHT}>
+      <Svg width={width} height={height}>
         <Path
           d={`${linePath}V${scaleY(0)}H${scaleX(points[0].x)}Z`}
           fill={colors.primaryTint}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Card } from '../../../components';
 import { convertToAmounts, layOutGrowthChart } from '../../../domain';
+import { SpotIllustration } from '../../../illustrations';
 import { selectUnitSystem } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -15,8 +16,9 @@ export function GrowthSummary({ records, measure }) {
 
   if (!chart) {
     return (
-      <Card>
-        <AppText color="textMuted">
+      <Card style={styles.emptyCard}>
+        <SpotIllustration name="emptyGrowth" size={160} />
+        <AppText color="textMuted" align="center">
           {strings.growth.notMeasured(measureName)}
         </AppText>
       </Card>
@@ -43,11 +45,17 @@ export function GrowthSummary({ records, measure }) {
           chart.points.length,
         )}
       />
+      {chart.points.length === 1 && (
+        <AppText variant="caption" color="textMuted" align="center">
+          {strings.growth.firstRecordHint}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  emptyCard: { alignItems: 'center' },
   latest: {
     flexDirection: 'row',
     flexWrap: 'wrap',

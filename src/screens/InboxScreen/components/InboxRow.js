@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AppText, Avatar, Card } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useQueuedWrite } from '../../../hooks/useQueuedWrite';
 import { Scene } from '../../../illustrations';
 import { openNotificationTarget } from '../../../navigation/openNotificationTarget';
@@ -50,12 +51,19 @@ function selectItemText(state, { type, actorId, childId, targetRef }) {
 export const InboxRow = memo(function InboxRow({ item }) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const write = useQueuedWrite();
   const { actorName, title, body } = useSelector(
     state => selectItemText(state, item),
     shallowEqual,
   );
   const time = formatTime(dayjs(item.createdAt).format('HH:mm'));
+
+  const picture = actorName ? (
+    <Avatar name={actorName} size={PICTURE_SIZE} />
+  ) : (
+    <Scene scene={REMINDER_SCENE} area="other" style={styles.picture} />
+  );
 
   function openItem() {
     if (!item.read) {
@@ -72,11 +80,7 @@ export const InboxRow = memo(function InboxRow({ item }) {
       onPress={openItem}
       style={styles.card}
     >
-      {actorName ? (
-        <Avatar name={actorName} size={PICTURE_SIZE} />
-      ) : (
-        <Scene scene={REMINDER_SCENE} area="other" style={styles.picture} />
-      )}
+      {!isLargeText && picture}
       <View style={styles.text}>
         <AppText variant={item.read ? 'body' : 'bodyStrong'}>{title}</AppText>
         <AppText variant="bodySmall" color="textMuted" numberOfLines={2}>

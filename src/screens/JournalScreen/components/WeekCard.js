@@ -2,15 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Icon, Touchable } from '../../../components';
-import { countAuthors, getWeekStart } from '../../../domain';
+import { addDays, countAuthors, getWeekStart } from '../../../domain';
 import { selectToday, selectWeekObservations } from '../../../state';
 import { createStyles, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
+/** The previous week is offered until the current one has a note. */
+function selectWeekToReview(state, childId, currentWeekStart) {
+  const hasNotes = weekStart =>
+    selectWeekObservations(state, childId, weekStart).length > 0;
+  return (
+    [currentWeekStart, addDays(currentWeekStart, -7)].find(hasNotes) ??
+    currentWeekStart
+  );
+}
+
 export function WeekCard({ childId }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const weekStart = getWeekStart(useSelector(selectToday));
+  const currentWeekStart = getWeekStart(useSelector(selectToday));
+  const weekStart = useSelector(state =>
+    selectWeekToReview(state, childId, currentWeekStart),
+  );
   const observations = useSelector(state =>
     selectWeekObservations(state, childId, weekStart),
   );
@@ -21,7 +34,9 @@ export function WeekCard({ childId }) {
     >
       <View style={styles.text}>
         <AppText variant="subheading" style={styles.tinted}>
-          {strings.journal.lookBack}
+          {weekStart === currentWeekStart
+            ? strings.journal.lookBack
+            : strings.journal.lookBackOnLastWeek}
         </AppText>
         <AppText variant="caption" style={styles.tinted}>
           {strings.journal.weekSummary(

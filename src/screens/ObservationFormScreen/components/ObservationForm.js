@@ -3,12 +3,10 @@ import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Button,
   DraftHeader,
+  FormFrame,
   FormTextField,
-  Notice,
   ReadOnlyNotice,
-  Screen,
   ScreenTitle,
   showToast,
 } from '../../../components';
@@ -102,25 +100,13 @@ export function ObservationForm({
     closeScreen(navigation);
   });
 
-  const footer = (
-    <>
-      {saving.errorMessage && (
-        <Notice tone="danger" message={saving.errorMessage} />
-      )}
-      <Button
-        label={strings.common.save}
-        disabled={picker.isPicking || child?.isReadOnly}
-        isLoading={saving.isRunning}
-        onPress={form.handleSubmit(saving.run, showPickerError)}
-      />
-    </>
-  );
-
   return (
     <FormProvider {...form}>
-      <Screen
+      <FormFrame
         header={<DraftHeader draftKey={draftKey} draftStatus={draftStatus} />}
-        footer={footer}
+        submission={saving}
+        onSubmit={form.handleSubmit(saving.run, showPickerError)}
+        isSubmitDisabled={picker.isPicking || child?.isReadOnly}
       >
         <ScreenTitle
           title={
@@ -133,8 +119,6 @@ export function ObservationForm({
         <ReadOnlyNotice child={child} />
         <FormTextField
           multiline
-          // The field grows, and iOS then scrolls the screen to keep the caret above the keyboard.
-          scrollEnabled={false}
           autoFocus={isNew && !child?.isReadOnly}
           name="note"
           limits={LIMITS.noteLength}
@@ -154,7 +138,7 @@ export function ObservationForm({
         <PhotoField observation={observation} picker={picker} />
         {child && <ActivityField child={child} activity={activity} />}
         <DateTimeFields savedDateTime={savedValues?.dateTime} />
-      </Screen>
+      </FormFrame>
     </FormProvider>
   );
 }

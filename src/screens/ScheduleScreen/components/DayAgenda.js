@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, SectionHeader, Touchable } from '../../../components';
 import { getDayBlocks, groupOverlappingBlocks } from '../../../domain';
 import { radii, spacing, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatTimeRange } from '../../../utils/format';
 import { getBlockColors } from '../getBlockColors';
+
+const MIN_LANE_WIDTH = 104;
 
 function BlockRow({ block, onPress }) {
   const { tint, text } = getBlockColors(useTheme().colors, block);
@@ -28,6 +30,7 @@ function BlockRow({ block, onPress }) {
 }
 
 export function DayAgenda({ child, entries, weekday, onEdit }) {
+  const laneWidth = MIN_LANE_WIDTH * useWindowDimensions().fontScale;
   const groups = groupOverlappingBlocks(getDayBlocks(child, entries, weekday));
   return (
     <View style={styles.agenda}>
@@ -38,7 +41,10 @@ export function DayAgenda({ child, entries, weekday, onEdit }) {
       {groups.map(lanes => (
         <View key={lanes[0][0].id} style={styles.group}>
           {lanes.map(lane => (
-            <View key={lane[0].id} style={styles.lane}>
+            <View
+              key={lane[0].id}
+              style={[styles.lane, { flexBasis: laneWidth }]}
+            >
               {lane.map(block => (
                 <BlockRow
                   key={block.id}
@@ -57,6 +63,6 @@ export function DayAgenda({ child, entries, weekday, onEdit }) {
 const styles = StyleSheet.create({
   agenda: { gap: spacing.sm },
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  lane: { flexGrow: 1, flexBasis: 104, gap: spacing.sm },
+  lane: { flexGrow: 1, flexShrink: 1, gap: spacing.sm },
   block: { flexGrow: 1, gap: 2, padding: 14, borderRadius: radii.input },
 });

@@ -1,17 +1,18 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText, Card, Touchable } from '../../../components';
-import {
-  convertTimeToHours,
-  getDayBlocks,
-  groupOverlappingBlocks,
-  WEEKDAYS,
-} from '../../../domain';
-import { createStyles, radii, spacing, useTheme } from '../../../theme';
+import { convertTimeToHours, getDayBlocks, WEEKDAYS } from '../../../domain';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { useWeekOverhang } from '../../../hooks/useWeekOverhang';
+import { createStyles, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatHour } from '../../../utils/format';
-import { getBlockColors } from '../getBlockColors';
+import { DayBlocks } from './DayBlocks';
 
-const GRID_HEIGHT = 168;
+const GRID_HEIGHTS = { phone: 168, tablet: 380 };
+const AXIS_WIDTH = 40;
+const SIDE_PADDING = 2;
+// A narrower window cannot hold both the hour labels and seven touch targets.
+const MIN_WIDTH_FOR_AXIS = 360;
 const DAY_LABEL_HEIGHT = 44;
 const HOURS_PER_LINE = 3;
 const DEFAULT_HOURS = [9, 18];
@@ -30,35 +31,6 @@ function getLineHours(blocks) {
   );
 }
 
-function DayBlocks({ blocks, getOffset }) {
-  const styles = useStyles();
-  const { colors } = useTheme();
-  return groupOverlappingBlocks(blocks).flatMap(lanes =>
-    lanes.flatMap((lane, laneIndex) =>
-      lane.map(block => {
-        const { tint, text } = getBlockColors(colors, block);
-        const top = getOffset(convertTimeToHours(block.start));
-        const bounds = {
-          top,
-          height: getOffset(convertTimeToHours(block.end)) - top,
-          left: `${(100 * laneIndex) / lanes.length}%`,
-          width: `${100 / lanes.length}%`,
-        };
-        return (
-          <View
-            key={block.id}
-            style={[
-              styles.block,
-              bounds,
-              { backgroundColor: tint, borderLeftColor: text },
-            ]}
-          />
-        );
-      }),
-    ),
-  );
-}
-
 /** The whole week on a time axis. Each column is also the selector of its day. */
 export function WeekGrid({
   child,
@@ -68,16 +40,21 @@ export function WeekGrid({
   onSelect,
 }) {
   const styles = useStyles();
+  const isTablet = useIsTablet();
+  const gridHeight = isTablet ? GRID_HEIGHTS.tablet : GRID_HEIGHTS.phone;
+  const hasAxis = useWindowDimensions().width >= MIN_WIDTH_FOR_AXIS;
+  const paddingLeft = hasAxis ? AXIS_WIDTH : SIDE_PADDING;
+  const overhang = useWeekOverhang(paddingLeft + SIDE_PADDING);
   const days = WEEKDAYS.map(weekday => ({
     weekday,
     blocks: getDayBlocks(child, entries, weekday),
   }));
   const lineHours = getLineHours(days.flatMap(day => day.blocks));
   const getOffset = hour =>
-    (GRID_HEIGHT * (hour - lineHours[0])) / (lineHours.at(-1) - lineHours[0]);
+    (gridHeight * (hour - lineHours[0])) / (lineHours.at(-1) - lineHours[0]);
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { paddingLeft, marginHorizontal: -overhang }]}>
       {lineHours.map(hour => (
         <View
           key={hour}
@@ -87,14 +64,16 @@ export function WeekGrid({
             { top: spacing.xs + DAY_LABEL_HEIGHT + getOffset(hour) },
           ]}
         >
-          <AppText
-            color="textMuted"
-            align="right"
-            allowFontScaling={false}
-            style={styles.hourLabel}
-          >
-            {formatHour(hour)}
-          </AppText>
+          {hasAxis && (
+            <AppText
+              color="textMuted"
+              align="right"
+              allowFontScaling={false}
+              style={styles.hourLabel}
+            >
+              {formatHour(hour)}
+            </AppText>
+          )}
           <View style={styles.hourLine} />
         </View>
       ))}
@@ -130,8 +109,12 @@ export function WeekGrid({
                   {strings.common.shortWeekdays[weekday]}
                 </AppText>
               </View>
-              <View style={styles.blocks}>
-                <DayBlocks blocks={blocks} getOffset={getOffset} />
+              <View aria-hidden style={[styles.blocks, { height: gridHeight }]}>
+                <DayBlocks
+                  blocks={blocks}
+                  getOffset={getOffset}
+                  hasTitles={isTablet}
+                />
               </View>
             </Touchable>
           );
@@ -142,7 +125,7 @@ export function WeekGrid({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { paddingTop: spacing.xs, paddingLeft: 0, paddingRight: spacing.xs },
+  card: { paddingTop: spacing.xs, paddingRight: SIDE_PADDING },
   hourRow: {
     position: 'absolute',
     left: 0,
@@ -152,23 +135,18 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 2,
   },
-  hourLabel: { width: 38, fontSize: 11, lineHeight: 14 },
+  hourLabel: { width: AXIS_WIDTH - 2, fontSize: 11, lineHeight: 14 },
   hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
-  days: { flexDirection: 'row', marginLeft: 38 },
+  days: { flexDirection: 'row' },
   day: { flex: 1 },
   dayLabel: {
     height: 28,
+    marginHorizontal: 2,
     marginVertical: (DAY_LABEL_HEIGHT - 28) / 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.button,
   },
   selectedDayLabel: { backgroundColor: colors.primary },
-  blocks: { height: GRID_HEIGHT, marginHorizontal: 3 },
-  block: {
-    position: 'absolute',
-    minHeight: 5,
-    borderRadius: 4,
-    borderLeftWidth: 3,
-  },
+  blocks: { marginHorizontal: 3 },
 }));

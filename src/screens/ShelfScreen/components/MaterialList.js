@@ -9,6 +9,7 @@ import {
   EmptyState,
   Thumbnail,
 } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useServices } from '../../../services/ServicesContext';
 import { selectShelfItems } from '../../../state';
 import { spacing } from '../../../theme';
@@ -23,6 +24,7 @@ function formatMaterialList(childName, activities) {
 
 export function MaterialList({ child }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { sharing } = useServices();
   const items = useSelector(state => selectShelfItems(state, child.id));
   const activities = items
@@ -53,11 +55,13 @@ export function MaterialList({ child }) {
       {activities.map(activity => (
         <Card key={activity.id}>
           <View style={styles.header}>
-            <Thumbnail
-              scene={activity.illustration}
-              area={activity.area}
-              size={48}
-            />
+            {!isLargeText && (
+              <Thumbnail
+                scene={activity.illustration}
+                area={activity.area}
+                size={48}
+              />
+            )}
             <AppText role="heading" variant="subheading" style={styles.title}>
               {activity.title}
             </AppText>

@@ -1,5 +1,4 @@
 import dayjs from 'dayjs';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -10,16 +9,17 @@ import {
   Thumbnail,
   Touchable,
 } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import {
-  createObservationsSelector,
+  selectActivityObservationCount,
   selectMemberById,
   selectToday,
   selectUserId,
 } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { formatDate } from '../../../utils/format';
+import { formatShortDate } from '../../../utils/format';
 
 function useStatusText(item) {
   const today = useSelector(selectToday);
@@ -32,7 +32,7 @@ function useStatusText(item) {
     return strings.sync.waiting;
   }
   if (item.status === 'finished') {
-    return strings.shelf.finishedOn(formatDate(item.finishedAt));
+    return strings.shelf.finishedOn(formatShortDate(item.finishedAt));
   }
   const dayCount = dayjs(today).diff(dayjs(item.addedAt).startOf('day'), 'day');
   if (dayCount > 0) {
@@ -43,19 +43,14 @@ function useStatusText(item) {
     : strings.shelf.addedToday;
 }
 
-function useNoteCount({ childId, activityId }) {
-  const selectObservations = useMemo(
-    () => createObservationsSelector({ childId, activityId }),
-    [childId, activityId],
-  );
-  return useSelector(state => selectObservations(state).length);
-}
-
 export function ShelfRow({ item, trailing }) {
   const { activity } = item;
+  const isLargeText = useIsLargeText();
   const openActivity = useOpenActivity();
   const statusText = useStatusText(item);
-  const noteCount = useNoteCount(item);
+  const noteCount = useSelector(state =>
+    selectActivityObservationCount(state, item.childId, activity.id),
+  );
   const details =
     noteCount > 0
       ? `${statusText} · ${strings.shelf.noteCount(noteCount)}`
@@ -68,7 +63,9 @@ export function ShelfRow({ item, trailing }) {
           onPress={() => openActivity(activity)}
           style={[styles.row, styles.summary]}
         >
-          <Thumbnail scene={activity.illustration} area={activity.area} />
+          {!isLargeText && (
+            <Thumbnail scene={activity.illustration} area={activity.area} />
+          )}
           <View style={styles.text}>
             <AreaLabel area={activity.area} />
             <AppText variant="bodyStrong">{activity.title}</AppText>

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { AppText, Button, ButtonRow, Card, Notice } from '../../../components';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { SpotIllustration } from '../../../illustrations';
 import {
   dismissEnvironmentOffer,
@@ -13,6 +14,7 @@ import { strings } from '../../../translations';
 
 export function EnvironmentOffer({ child }) {
   const dispatch = useDispatch();
+  const isLargeText = useIsLargeText();
   const isOffered = useSelector(state =>
     selectShouldOfferEnvironmentMove(state, child.id),
   );
@@ -28,7 +30,7 @@ export function EnvironmentOffer({ child }) {
   return (
     <Card>
       <View style={styles.row}>
-        <SpotIllustration name="birthday" size={88} />
+        {!isLargeText && <SpotIllustration name="birthday" size={88} />}
         <View style={styles.text}>
           <AppText role="heading" variant="subheading">
             {strings.today.moveTitle(child.name)}

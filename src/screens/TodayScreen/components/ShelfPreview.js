@@ -1,26 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AppText, Icon, SectionHeader, Touchable } from '../../../components';
+import {
+  AppText,
+  Icon,
+  SectionHeader,
+  Skeleton,
+  Touchable,
+} from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { Cutout } from '../../../illustrations';
-import { selectShelfItems } from '../../../state';
+import { selectCatalogStatus, selectShelfItems } from '../../../state';
 import { createStyles, palette, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const SLOT_COUNT = 3;
-const PICTURE_HEIGHT = 76;
 const PLANK_HEIGHT = 8;
+
+function useShelfLayout() {
+  const isLargeText = useIsLargeText();
+  return useIsTablet()
+    ? { slotCount: 5, pictureHeight: 132 }
+    : { slotCount: isLargeText ? 2 : 3, pictureHeight: 74 };
+}
 
 function ShelfSlot({ label, isLocked, onPress, children }) {
   const styles = useStyles();
+  const { pictureHeight } = useShelfLayout();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.slot}>
-      <View style={styles.pictureBox}>{children}</View>
+      <View style={[styles.pictureBox, { height: pictureHeight }]}>
+        {children}
+      </View>
       <AppText
         variant="label"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.4}
       >
         {label}
@@ -42,40 +58,45 @@ export function ShelfPreview({ child }) {
   const navigation = useNavigation();
   const openActivity = useOpenActivity();
   const shelfItems = useSelector(state => selectShelfItems(state, child.id));
+  const catalogStatus = useSelector(selectCatalogStatus);
+  const { slotCount, pictureHeight } = useShelfLayout();
   return (
     <View style={styles.section}>
       <SectionHeader
         title={strings.today.shelfTitle(child.name)}
         actionLabel={
-          shelfItems.length > SLOT_COUNT
+          shelfItems.length > slotCount
             ? strings.today.seeAll(shelfItems.length)
             : strings.today.openShelf
         }
         onAction={() => navigation.navigate('Shelf')}
       />
-      <View style={styles.shelf}>
-        <View style={styles.plank} />
-        {shelfItems.slice(0, SLOT_COUNT).map(({ activity }) => (
-          <ShelfSlot
-            key={activity.id}
-            label={activity.title}
-            isLocked={activity.isLocked}
-            onPress={() => openActivity(activity)}
-          >
-            <Cutout scene={activity.illustration} style={styles.picture} />
-          </ShelfSlot>
-        ))}
-        {shelfItems.length < SLOT_COUNT && (
-          <ShelfSlot
-            label={strings.today.emptySlot}
-            onPress={() => navigation.navigate('Activities')}
-          >
-            <View style={styles.emptySlot}>
-              <Icon name="add" color="textMuted" />
-            </View>
-          </ShelfSlot>
-        )}
-      </View>
+      {catalogStatus === 'loading' && <Skeleton height={128} />}
+      {catalogStatus === 'ready' && (
+        <View style={styles.shelf}>
+          <View style={[styles.plank, { top: spacing.md + pictureHeight }]} />
+          {shelfItems.slice(0, slotCount).map(({ activity }) => (
+            <ShelfSlot
+              key={activity.id}
+              label={activity.title}
+              isLocked={activity.isLocked}
+              onPress={() => openActivity(activity)}
+            >
+              <Cutout scene={activity.illustration} style={styles.picture} />
+            </ShelfSlot>
+          ))}
+          {shelfItems.length < slotCount && (
+            <ShelfSlot
+              label={strings.today.emptySlot}
+              onPress={() => navigation.navigate('Activities')}
+            >
+              <View style={styles.emptySlot}>
+                <Icon name="add" color="textMuted" />
+              </View>
+            </ShelfSlot>
+          )}
+        </View>
+      )}
     </View>
   );
 }
@@ -92,7 +113,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   plank: {
     position: 'absolute',
-    top: spacing.md + PICTURE_HEIGHT,
     left: spacing.md,
     right: spacing.md,
     height: PLANK_HEIGHT,
@@ -103,11 +123,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   slot: { flex: 1, gap: PLANK_HEIGHT + 6 },
   pictureBox: {
-    height: PICTURE_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  picture: { width: '100%', height: PICTURE_HEIGHT },
+  picture: { width: '100%', height: '100%' },
   lock: { position: 'absolute', top: 0, right: 0 },
   emptySlot: {
     width: 72,

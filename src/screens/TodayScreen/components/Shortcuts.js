@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '../../../components';
+import { useIsTablet } from '../../../hooks/useIsTablet';
+import { SpotIllustration } from '../../../illustrations';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
@@ -10,34 +12,42 @@ const SHORTCUTS = [
     label: strings.today.writeNote,
     icon: 'create-outline',
     color: 'accent',
+    illustration: 'emptyJournal',
   },
   {
     routeName: 'Schedule',
     label: strings.today.schedule,
     icon: 'calendar-outline',
     color: 'primary',
+    illustration: 'emptySchedule',
   },
   {
     routeName: 'Guides',
     label: strings.today.guides,
     icon: 'library-outline',
     color: 'success',
+    illustration: 'createFamily',
   },
 ];
 
 export function Shortcuts() {
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   return (
-    <View style={styles.row}>
-      {SHORTCUTS.map(({ routeName, label, icon, color }) => (
+    <View style={[styles.row, isTablet && styles.tabletRow]}>
+      {SHORTCUTS.map(({ routeName, label, icon, color, illustration }) => (
         <Card
           key={routeName}
           aria-label={label}
           onPress={() => navigation.navigate(routeName)}
-          style={styles.shortcut}
+          style={[styles.shortcut, isTablet && styles.tabletShortcut]}
         >
-          <Icon name={icon} size={24} color={color} />
-          <AppText variant="label">{label}</AppText>
+          {isTablet ? (
+            <SpotIllustration name={illustration} size={128} />
+          ) : (
+            <Icon name={icon} size={24} color={color} />
+          )}
+          <AppText variant={isTablet ? 'subheading' : 'label'}>{label}</AppText>
         </Card>
       ))}
     </View>
@@ -47,4 +57,11 @@ export function Shortcuts() {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   shortcut: { flexGrow: 1, minWidth: '28%', gap: 6, padding: spacing.md },
+  tabletRow: { gap: spacing.md },
+  tabletShortcut: {
+    flexBasis: 0,
+    minWidth: 0,
+    alignItems: 'center',
+    paddingBottom: spacing.lg,
+  },
 });

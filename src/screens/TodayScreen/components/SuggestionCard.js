@@ -8,15 +8,23 @@ import {
   IconButton,
   Touchable,
 } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { useQueuedWrite } from '../../../hooks/useQueuedWrite';
 import { useShelfActions } from '../../../hooks/useShelfActions';
 import { Scene } from '../../../illustrations';
-import { selectReadiness, setReadiness } from '../../../state';
+import { clearReadiness, selectReadiness, setReadiness } from '../../../state';
 import { minTouchTarget, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
+const PICTURE_HEIGHTS = { phone: 134, tablet: 220 };
+
 export function SuggestionCard({ child, activity, reason, width }) {
+  const isLargeText = useIsLargeText();
+  const pictureHeight = useIsTablet()
+    ? PICTURE_HEIGHTS.tablet
+    : PICTURE_HEIGHTS.phone;
   const write = useQueuedWrite();
   const openActivity = useOpenActivity();
   const { addActivity } = useShelfActions(child.id);
@@ -31,9 +39,10 @@ export function SuggestionCard({ child, activity, reason, width }) {
   function markNotYet() {
     write(setReadiness(child.id, activity.id, 'not_yet'), {
       message: strings.today.markedNotYet(activity.title),
-      // A mark cannot be cleared, and "unsure" is the closest to having none.
       createUndoThunk: () =>
-        setReadiness(child.id, activity.id, readiness ?? 'unsure'),
+        readiness
+          ? setReadiness(child.id, activity.id, readiness)
+          : clearReadiness(child.id, activity.id),
     });
   }
 
@@ -48,9 +57,9 @@ export function SuggestionCard({ child, activity, reason, width }) {
         <Scene
           scene={activity.illustration}
           area={activity.area}
-          style={styles.picture}
+          style={{ height: pictureHeight }}
         />
-        <View style={styles.text}>
+        <View style={[styles.text, isLargeText && styles.largeText]}>
           <AreaLabel area={activity.area} />
           <AppText variant="subheading">{activity.title}</AppText>
           <AppText variant="caption" color="textMuted">
@@ -61,18 +70,21 @@ export function SuggestionCard({ child, activity, reason, width }) {
       {!child.isReadOnly && (
         <>
           <IconButton
-            variant="tinted"
+            variant="filled"
             icon="add"
             label={strings.today.addSuggestion(activity.title)}
             onPress={() => addActivity(activity)}
-            style={styles.addButton}
+            style={[
+              styles.addButton,
+              { top: pictureHeight - minTouchTarget.adult / 2 },
+            ]}
           />
           <Touchable
             aria-label={strings.today.markNotYet(activity.title)}
             onPress={markNotYet}
             style={styles.notYetButton}
           >
-            <Badge label={strings.today.notYet} />
+            <Badge icon="close" label={strings.today.notYet} />
           </Touchable>
         </>
       )}
@@ -82,14 +94,10 @@ export function SuggestionCard({ child, activity, reason, width }) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  picture: { width: '100%', height: 148 },
-  text: {
-    gap: 1,
-    padding: 14,
-    paddingTop: spacing.md,
-    paddingRight: minTouchTarget.adult + spacing.screen,
-  },
-  addButton: { position: 'absolute', right: 14, bottom: spacing.screen },
+  text: { gap: 1, padding: 14, paddingTop: spacing.md },
+  // A full-width first line starts below the add button.
+  largeText: { paddingTop: spacing.xl },
+  addButton: { position: 'absolute', right: 14 },
   notYetButton: {
     position: 'absolute',
     top: 0,

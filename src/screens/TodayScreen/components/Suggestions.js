@@ -7,23 +7,38 @@ import {
   LoadErrorState,
   Skeleton,
 } from '../../../components';
+import { useContentWidth } from '../../../hooks/useContentWidth';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { selectCatalogStatus, selectSuggestions } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { SuggestionCard } from './SuggestionCard';
 
-const MAX_CARD_WIDTH = 296;
+const PHONE_CARD_WIDTH = 296;
 // Leaves the edge of the next card in view.
 const HORIZONTAL_MARGIN = 64;
+
+const TABLET_CARD_COUNT = 3;
+
+/** At the default text size, a tablet shows every card at once. */
+function useCardWidth() {
+  const { width, fontScale } = useWindowDimensions();
+  const { contentWidth } = useContentWidth('wide');
+  const defaultWidth = useIsTablet()
+    ? (contentWidth - 2 * spacing.screen + spacing.md) / TABLET_CARD_COUNT -
+      spacing.md
+    : PHONE_CARD_WIDTH;
+  return Math.min(
+    defaultWidth * Math.max(1, fontScale),
+    width - HORIZONTAL_MARGIN,
+  );
+}
 
 export function Suggestions({ child }) {
   const navigation = useNavigation();
   const catalogStatus = useSelector(selectCatalogStatus);
   const suggestions = useSelector(state => selectSuggestions(state, child.id));
-  const cardWidth = Math.min(
-    MAX_CARD_WIDTH,
-    useWindowDimensions().width - HORIZONTAL_MARGIN,
-  );
+  const cardWidth = useCardWidth();
 
   if (catalogStatus === 'loading') {
     return <Skeleton height={244} />;

@@ -2,23 +2,34 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChildSwitcher, IconButton } from '../../../components';
-import { selectUnreadCount } from '../../../state';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
+import { selectSelectedChild, selectUnreadCount } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 export function TodayHeader() {
   const navigation = useNavigation();
   const unreadCount = useSelector(selectUnreadCount);
+  const isNarrowScreen = useIsNarrowScreen();
+  const child = useSelector(selectSelectedChild);
   return (
     <View style={styles.header}>
-      <ChildSwitcher />
-      <IconButton
-        icon="notifications-outline"
-        label={strings.today.inbox(unreadCount)}
-        badgeCount={unreadCount}
-        onPress={() => navigation.navigate('Inbox')}
-        style={styles.inbox}
-      />
+      <ChildSwitcher isCompact={isNarrowScreen} />
+      <View style={styles.actions}>
+        {child && !child.isReadOnly && (
+          <IconButton
+            icon="create-outline"
+            label={strings.observationForm.newTitle}
+            onPress={() => navigation.navigate('ObservationForm')}
+          />
+        )}
+        <IconButton
+          icon="notifications-outline"
+          label={strings.today.inbox(unreadCount)}
+          badgeCount={unreadCount}
+          onPress={() => navigation.navigate('Inbox')}
+        />
+      </View>
     </View>
   );
 }
@@ -31,5 +42,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
-  inbox: { marginLeft: 'auto' },
+  actions: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
 });

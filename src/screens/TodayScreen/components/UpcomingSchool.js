@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Icon } from '../../../components';
 import { getUpcomingSchoolBlock, getWeekday } from '../../../domain';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { selectNow, selectToday } from '../../../state';
-import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatTime, formatTimeRange } from '../../../utils/format';
 
@@ -25,6 +26,8 @@ function describeBlock(
 }
 
 export function UpcomingSchool({ child }) {
+  const isNarrowScreen = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const today = useSelector(selectToday);
   const now = useSelector(selectNow);
   const block = getUpcomingSchoolBlock(
@@ -37,8 +40,14 @@ export function UpcomingSchool({ child }) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="school-outline" size={18} color="textMuted" />
-      <AppText color="textMuted" style={styles.text}>
+      {!isLargeText && (
+        <Icon name="school-outline" size={18} color="textMuted" />
+      )}
+      <AppText
+        variant={isNarrowScreen ? 'bodySmall' : 'body'}
+        color="textMuted"
+        style={styles.text}
+      >
         {describeBlock(child, block)}
       </AppText>
     </View>
@@ -46,6 +55,6 @@ export function UpcomingSchool({ child }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
 });

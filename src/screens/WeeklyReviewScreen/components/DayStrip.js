@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Card, Touchable } from '../../../components';
 import { getWeekday } from '../../../domain';
+import { useWeekOverhang } from '../../../hooks/useWeekOverhang';
 import { selectToday } from '../../../state';
 import { createStyles, radii, spacing } from '../../../theme';
 import { strings } from '../../../translations';
@@ -10,6 +11,7 @@ import { useAreaColor } from '../hooks/useAreaColor';
 
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 7;
+const STRIP_PADDING = 2;
 
 function NoteDot({ area }) {
   const styles = useStyles();
@@ -46,8 +48,9 @@ function Day({ date, areas, isToday, onPress }) {
 export function DayStrip({ days, onSelectDate }) {
   const styles = useStyles();
   const today = useSelector(selectToday);
+  const overhang = useWeekOverhang(2 * STRIP_PADDING);
   return (
-    <Card style={styles.strip}>
+    <Card style={[styles.strip, { marginHorizontal: -overhang }]}>
       {days.map(({ date, areas }) => (
         <Day
           key={date}
@@ -62,12 +65,12 @@ export function DayStrip({ days, onSelectDate }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  strip: { flexDirection: 'row', gap: 0, padding: 6 },
+  strip: { flexDirection: 'row', gap: 0, padding: STRIP_PADDING },
   day: {
     flex: 1,
     alignItems: 'center',
-    paddingVertical: spacing.sm,
-    borderRadius: radii.input,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card - STRIP_PADDING,
   },
   today: { backgroundColor: colors.primaryTint },
   dots: {

@@ -43,7 +43,7 @@ export function WeekPicker({ childId, weekStart, onChange }) {
         onPress={() => setIsDialogOpen(true)}
         style={styles.title}
       >
-        <AppText variant="label" color="textMuted">
+        <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
           {sunday.isSame(today, 'year')
             ? strings.weeklyReview.title
             : strings.weeklyReview.titleWithYear(sunday.year())}{' '}
