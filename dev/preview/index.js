@@ -5,6 +5,7 @@ import { createFakeBillingService } from '../fakes/billing';
 import { createFakeIdentityService } from '../fakes/identity';
 import { createFakePushService } from '../fakes/push';
 import { chooseLogin, controls, logEvent } from './controls';
+import { emulateFontScale } from './fontScale';
 import { createDateTimePickerService } from './services/dateTimePicker';
 import { createNotificationService } from './services/notifications';
 import { createPhotoFileService } from './services/photoFiles';
@@ -26,6 +27,7 @@ const services = {
   },
   dateTimePicker: createDateTimePickerService(),
   identity: createFakeIdentityService({ apiUrl, chooseLogin }),
+  keyValueStorage: controls.keyValueStorage,
   notifications: createNotificationService({ controls, logEvent }),
   photoFiles: createPhotoFileService(),
   photoPicker: createPhotoPickerService({ controls }),
@@ -45,6 +47,8 @@ Object.assign(controls, {
   pressNotification: services.notifications.pressNotification,
   launchFromNotification: services.notifications.launchFromNotification,
 });
+
+emulateFontScale(controls);
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

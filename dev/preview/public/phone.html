@@ -24,6 +24,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout and scroll position, as on a phone. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .picker {
         padding: 14px;
         border: 1px solid #8e8b85;

@@ -36,6 +36,14 @@
           </select>
         </label>
         <label>
+          Text size
+          <select name="fontScale">
+            <option value="1">100%</option>
+            <option value="1.35">135%</option>
+            <option value="2">200%</option>
+          </select>
+        </label>
+        <label>
           Camera and photo library
           <select name="photoAccess">
             <option value="granted">Allowed</option>

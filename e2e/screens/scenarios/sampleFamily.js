@@ -1,0 +1,55 @@
+const {
+  focusField,
+  signInAs,
+  tap,
+  tapOption,
+  tapTab,
+  waitForText,
+} = require('../steps');
+
+/** Every screen of a member, with the sample family's records. No step writes to the server. */
+const sampleFamily = {
+  createRecords: () => ({ owner: { login: 'owner' } }),
+  states: {
+    Today: [signInAs('owner'), waitForText('Pouring water')],
+    'Today-child-sheet': [tap(/^Switch child/)],
+    Inbox: [tap('Close'), tap(/^Inbox/)],
+    ActivityDetail: [tap('Back'), tap(/^Pouring water/)],
+    ActivitySteps: [tap('Show step by step')],
+    'ActivitySteps-step': [tap('Next')],
+    Shelf: [tap('Close'), tap('Back'), tap(/^(See all|Open shelf)/)],
+    'Shelf-item-sheet': [tap(/^Arrange Pouring water/)],
+    'Shelf-finished': [tap('Close'), tapOption('Finished')],
+    'Shelf-materials': [tapOption('To gather')],
+    Schedule: [tap('Back'), tap('Schedule'), tapOption(/^Tuesday/)],
+    ScheduleEntryForm: [tap(/^Swimming/)],
+    'ScheduleEntryForm-delete-sheet': [tap('Delete entry')],
+    Guides: [tap('Cancel'), tap('Close'), tap('Back'), tap('Guides')],
+    GuideReader: [tap(/tantrum/i)],
+    Catalog: [tap('Back'), tapTab('Activities')],
+    Journal: [tapTab('Journal')],
+    Observation: [tap(/^Stopped right at the line/)],
+    ObservationForm: [tap('Back'), tap('Write a note')],
+    'ObservationForm-activity-sheet': [tap('Find an activity')],
+    WeeklyReview: [
+      tap('Close'),
+      tap('Close'),
+      tap(/^Look back/),
+      tap('Previous week'),
+    ],
+    ReflectionForm: [tap('Edit reflection'), focusField('Reflection')],
+    Family: [tap('Close'), tapTab('Family')],
+    ChildForm: [tap('Mira’s profile')],
+    Growth: [tap('Close'), tap('Mira’s growth')],
+    GrowthForm: [tap('Add record'), focusField('Weight (lb)')],
+    Settings: [tap('Close'), tap('Back'), tap('Settings')],
+    DisplayName: [tap(/^Change your name/)],
+    Export: [tap('Close'), tap(/^Export records/)],
+    DeleteAccount: [tap('Back'), tap('Delete account')],
+    'DeleteAccount-sheet': [tap('Delete my account')],
+    Exercises: [tap('Close'), tap('Back'), tapTab('Exercises')],
+    Exercise: [tap(/^Trace s, r/)],
+  },
+};
+
+module.exports = { sampleFamily };
