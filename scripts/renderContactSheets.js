@@ -8,16 +8,21 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { parseArgs } = require('node:util');
 const { chromium } = require('@playwright/test');
-const { findChromium } = require('./findChromium');
 const esbuild = require('esbuild');
-const {
-  readCatalogScenes,
-  readDraftScenes,
-} = require('./contactSheets/readScenes');
+const { parse } = require('smol-toml');
+const { findChromium } = require('./findChromium');
+const { readCatalogScenes } = require('./readCatalog');
 
 const FONT_DIRECTORY = path.join(__dirname, '../src/assets/fonts');
 const SCENES_PER_SHEET = 20;
 const VIEWPORT = { width: 1052, height: 200 };
+
+/** Returns the scenes of a draft TOML file that has one `[id]` table per scene. */
+function readDraftScenes(filePath) {
+  return Object.entries(parse(fs.readFileSync(filePath, 'utf8'))).map(
+    ([id, { area, illustration }]) => ({ id, area, illustration }),
+  );
+}
 
 function selectScenes(scenes, ids) {
   if (ids.length === 0) {

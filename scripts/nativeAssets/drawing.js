@@ -8,7 +8,7 @@ const { palette } = require('../../src/theme/palette');
 // The palette's green is too dark against the blue background.
 const LEAF_COLOR = darkColors.areas.nature.text;
 
-function drawRoundedRect(x, y, width, height, radius) {
+function createRoundedRectPath(x, y, width, height, radius) {
   const corner = `A${radius} ${radius} 0 0 1`;
   const [right, bottom] = [x + width, y + height];
   return [
@@ -19,17 +19,17 @@ function drawRoundedRect(x, y, width, height, radius) {
   ].join(' ');
 }
 
-function drawCircle(radius) {
+function createCirclePath(radius) {
   const arc = `A${radius} ${radius} 0 0 1 54`;
   return `M54 ${54 - radius} ${arc} ${54 + radius} ${arc} ${54 - radius} Z`;
 }
 
-function drawCube(y, size) {
+function createCubeShapes(y, size) {
   const right = 44 + size / 2;
   return [
     {
       fill: palette.pink.base,
-      path: drawRoundedRect(right - size, y, size, size, 1),
+      path: createRoundedRectPath(right - size, y, size, size, 1),
     },
     {
       fill: palette.pink.shade,
@@ -43,17 +43,17 @@ const shelf = [
     fill: palette.wood.shade,
     path: 'M38 70 h4.5 v6 a2.25 2.25 0 0 1 -4.5 0 Z M65.5 70 h4.5 v6 a2.25 2.25 0 0 1 -4.5 0 Z',
   },
-  { fill: palette.wood.base, path: drawRoundedRect(29, 67, 50, 5, 2.5) },
+  { fill: palette.wood.base, path: createRoundedRectPath(29, 67, 50, 5, 2.5) },
 ];
 
 const cubeTower = [
-  ...drawCube(50, 16.5),
-  ...drawCube(37.5, 12),
-  ...drawCube(29, 8),
+  ...createCubeShapes(50, 16.5),
+  ...createCubeShapes(37.5, 12),
+  ...createCubeShapes(29, 8),
 ];
 
 const pottedPlant = [
-  { fill: LEAF_COLOR, path: drawRoundedRect(64.25, 42, 1.5, 14, 0.75) },
+  { fill: LEAF_COLOR, path: createRoundedRectPath(64.25, 42, 1.5, 14, 0.75) },
   {
     fill: LEAF_COLOR,
     path: 'M65 51.5 c-6.6 0.4 -10 -3.3 -10 -8 c6.2 -0.4 9.6 3 10 8 Z M65 44 c-3.8 -3 -3.8 -7.6 -0.8 -11.4 c3.8 3.4 3.8 8 0.8 11.4 Z',
@@ -75,5 +75,5 @@ const pottedPlant = [
 module.exports = {
   background: [{ fill: lightColors.primary, path: 'M0 0 H108 V108 H0 Z' }],
   foreground: [...shelf, ...cubeTower, ...pottedPlant],
-  circularMask: drawCircle(36),
+  circularMask: createCirclePath(36),
 };

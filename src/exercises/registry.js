@@ -2,8 +2,6 @@ import { moduleLoadersByKind } from './definitions';
 
 /**
  * @typedef {object} ExerciseDefinition
- * @property {string} id Equal to the catalog's `assetRef`.
- * @property {string} kind
  * @property {Function} Engine Component with props `{ part, onComplete }`. It
  *   keeps its own state, so remounting it restarts the part.
  * @property {object[]} thumbnail Scene shown in the grid.
@@ -18,12 +16,12 @@ export const exerciseSummaries = exerciseKinds.flatMap(kind =>
   Object.keys(moduleLoadersByKind[kind]).map(id => ({ id, kind })),
 );
 
-const moduleLoaders = Object.assign({}, ...Object.values(moduleLoadersByKind));
-
 /**
  * Evaluates the definition's module on first use.
- * @returns {ExerciseDefinition | undefined}
+ * @returns {ExerciseDefinition & { id: string, kind: string }}
  */
-export function loadExercise(exerciseId) {
-  return moduleLoaders[exerciseId]?.().definition;
+export function loadExercise(id) {
+  const { kind } = exerciseSummaries.find(summary => summary.id === id);
+  const loadModule = moduleLoadersByKind[kind][id];
+  return { id, kind, ...loadModule().definition };
 }

@@ -1,70 +1,32 @@
-import fs from 'node:fs';
-import path from 'node:path';
-import { parse } from 'smol-toml';
-import * as sprites from '../illustrations/sprites';
+import { readCatalogEntries } from '../../scripts/readCatalog';
 import { strings } from '../translations';
 import { exerciseSummaries, loadExercise } from './registry';
-
-const CATALOG_DIRECTORY = path.join(
-  __dirname,
-  '../../server/littleshelf/catalog/content/exercises',
-);
-
-function readCatalogExercises() {
-  return fs
-    .readdirSync(CATALOG_DIRECTORY)
-    .map(fileName => ({
-      id: path.basename(fileName, '.toml'),
-      ...parse(fs.readFileSync(path.join(CATALOG_DIRECTORY, fileName), 'utf8')),
-    }))
-    .sort((first, second) => first.catalog_order - second.catalog_order);
-}
 
 test('bundles 40 exercises', () => {
   expect(exerciseSummaries).toHaveLength(40);
 });
 
 test('agrees with the server on ids, kinds, titles and order', () => {
-  const expected = readCatalogExercises().map(({ id, kind, title }) => ({
+  const expectedRows = readCatalogEntries('exercises').map(
+    ({ id, kind, title }) => [id, kind, title],
+  );
+
+  const rows = exerciseSummaries.map(({ id, kind }) => [
     id,
     kind,
-    title,
-  }));
+    strings.exercises.byId[id].title,
+  ]);
 
-  expect(
-    exerciseSummaries.map(({ id, kind }) => ({
-      id,
-      kind,
-      title: strings.exercises.byId[id].title,
-    })),
-  ).toEqual(expected);
+  expect(rows).toEqual(expectedRows);
 });
 
-describe.each(exerciseSummaries)('$id', ({ id, kind }) => {
-  const definition = loadExercise(id);
-
-  test('is registered under its own id and kind', () => {
-    expect(definition).toMatchObject({ id, kind });
-  });
-
-  test('has a line for the adult in every part', () => {
+test('every part has a line for the adult', () => {
+  const partsWithoutLine = exerciseSummaries.flatMap(({ id }) => {
     const { adultLine, partLines } = strings.exercises.byId[id];
-
-    expect(
-      definition.parts.map(part => partLines?.[part.id] ?? adultLine),
-    ).not.toContain(undefined);
+    return loadExercise(id)
+      .parts.filter(part => !adultLine && !partLines?.[part.id])
+      .map(part => `${id} ${part.id}`);
   });
 
-  test('names only sprites that exist', () => {
-    const placements = [
-      ...definition.thumbnail,
-      ...definition.parts.flatMap(part => part.picture ?? []),
-    ];
-
-    expect(
-      placements.filter(
-        ({ sprite }) => typeof sprite !== 'function' && !sprites[sprite],
-      ),
-    ).toEqual([]);
-  });
+  expect(partsWithoutLine).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { readCatalogScenes } from '../../scripts/contactSheets/readScenes';
+import { readCatalogScenes } from '../../scripts/readCatalog';
 import { palette } from '../theme';
 import { spotScenes } from './spotScenes';
 import * as sprites from './sprites';

@@ -1,34 +1,6 @@
-import { render, screen } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { loadExercise } from '../exercises/registry';
-import { Stage } from '../exercises/stage';
-import { ServicesContext } from '../services/ServicesContext';
-import { dragBetween, layOutStage } from './stageTouches';
-
-/** Renders the first part of a drag exercise at scale 1 and returns its spies. */
-export function renderDragExercise(exerciseId) {
-  const { Engine, parts } = loadExercise(exerciseId);
-  const spies = {
-    onComplete: jest.fn(),
-    onRender: jest.fn(),
-    playSound: jest.fn(),
-  };
-  const sound = {
-    loadSounds: () => ({ play: spies.playSound, release: () => {} }),
-  };
-  render(
-    <ServicesContext value={{ sound }}>
-      <Stage>
-        <Profiler id="engine" onRender={spies.onRender}>
-          <Engine part={parts[0]} onComplete={spies.onComplete} />
-        </Profiler>
-      </Stage>
-    </ServicesContext>,
-  );
-  layOutStage();
-  return spies;
-}
+import { dragBetween } from './stageTouches';
 
 /** Returns the center of the first `loose-<value>`, `placed-<value>` or `target-<id>`. */
 export function getCenter(testID) {

@@ -69,7 +69,7 @@ function Hollow({ symbol }) {
   );
 }
 
-function createPart(word, spareLetter, picture) {
+function createPart(word, distractorLetter, picture) {
   return {
     id: word,
     background: (
@@ -85,12 +85,14 @@ function createPart(word, spareLetter, picture) {
       </>
     ),
     supplyArea,
-    homes: splitArea(createArea(14, 286, 292, 110), 4).map((cell, index) => ({
-      ...cell,
-      rotation: index % 2 ? 6 : -6,
-      scale: 0.78,
-    })),
-    pieces: [...word, spareLetter].map(symbol => ({
+    supplyPoses: splitArea(createArea(14, 286, 292, 110), 4).map(
+      (cell, index) => ({
+        ...cell,
+        rotation: index % 2 ? 6 : -6,
+        scale: 0.78,
+      }),
+    ),
+    pieces: [...word, distractorLetter].map(symbol => ({
       id: symbol,
       value: symbol,
       label: letter(symbol),
@@ -126,8 +128,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'build-short-words',
-  kind: 'letters',
   Engine: ShapeFitEngine,
   thumbnail: [{ sprite: ToyCat, y: -56, scale: 0.76 }, { sprite: Thumbnail }],
   parts: [

@@ -30,7 +30,7 @@ const bead = {
   silhouette: <Circle r={DIAMETER / 2} />,
 };
 
-function getHomes(total) {
+function getSupplyPoses(total) {
   return jitterPoints(
     splitArea(createArea(56, 326, 208, 54), total, Math.ceil(total / 2)),
     3,
@@ -70,7 +70,7 @@ function createPart(numbers) {
       </>
     ),
     supplyArea,
-    pieces: createSupply(counts, bead, getHomes),
+    pieces: createSupply(counts, bead, getSupplyPoses),
     targets: numbers.map((number, index) => {
       const area = columnAreas[index];
       return {
@@ -114,8 +114,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'build-teen-numbers',
-  kind: 'counting',
   Engine: CountEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

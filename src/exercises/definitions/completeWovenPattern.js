@@ -99,7 +99,12 @@ function createPile(colorName, pileArea) {
     value: colorName,
     label: strip(colors[colorName]),
     pileArea,
-    home: { x: pileArea.x + rotation, y: pileArea.y, rotation, scale: 0.6 },
+    supplyPose: {
+      x: pileArea.x + rotation,
+      y: pileArea.y,
+      rotation,
+      scale: 0.6,
+    },
     drawing: <Strip colorName={colorName} />,
     placedDrawing: <WovenStrip colorName={colorName} parity={1} />,
   }));
@@ -123,7 +128,7 @@ function createPart(id, repeatingUnit) {
       </>
     ),
     supplyArea,
-    givenItems: stripes.map((colorName, index) => ({
+    fixedItems: stripes.map((colorName, index) => ({
       pose: stripeAreas[index],
       drawing: (
         <Stripe colorName={colorName} isGap={GAP_INDEXES.includes(index)} />
@@ -164,8 +169,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'complete-woven-pattern',
-  kind: 'sequencing',
   Engine: PatternEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

@@ -13,7 +13,7 @@ import { feltColors, Positioned, Rug, Slab, Tray } from '../materials';
 
 const { names } = strings.materials;
 
-const GIVEN_COUNT = 2;
+const FIXED_COUNT = 2;
 const BEADS = {
   roundBead: { width: 42, height: 42, radius: 21, color: palette.red },
   squareBead: { width: 39, height: 39, radius: 5, color: palette.blue },
@@ -99,7 +99,12 @@ const pieces = Object.entries(BEADS).flatMap(
       width,
       height,
       pileArea,
-      home: { x: pileArea.x + x, y: pileArea.y + y, rotation, scale: 0.82 },
+      supplyPose: {
+        x: pileArea.x + x,
+        y: pileArea.y + y,
+        rotation,
+        scale: 0.82,
+      },
       drawing: <Bead shape={shape} />,
       silhouette: <Rect {...toRectProps({ width, height })} rx={radius} />,
     }));
@@ -119,17 +124,17 @@ function createPart(id, repeatingUnit) {
     background,
     supplyArea,
     pieces,
-    givenItems: [
+    fixedItems: [
       ...modelCells.map(createItem),
-      ...laceCells.slice(0, GIVEN_COUNT).map(createItem),
+      ...laceCells.slice(0, FIXED_COUNT).map(createItem),
     ],
     targets: [
       {
         id: 'lace',
         label: strings.materials.lace(repeatingUnit.map(shape => names[shape])),
         area: laceArea,
-        values: shapes.slice(GIVEN_COUNT),
-        cells: laceCells.slice(GIVEN_COUNT),
+        values: shapes.slice(FIXED_COUNT),
+        cells: laceCells.slice(FIXED_COUNT),
       },
     ],
   };
@@ -158,8 +163,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'continue-bead-pattern',
-  kind: 'sequencing',
   Engine: PatternEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

@@ -6,8 +6,6 @@ import { drums } from '../engines/instrument/materials/drums';
 import { drumSounds } from '../sounds';
 
 export const definition = {
-  id: 'echo-drum-rhythm',
-  kind: 'music',
   Engine: InstrumentEngine,
   thumbnail: [
     { sprite: Drum, x: -30, scale: 1.4, color: 'red' },

@@ -49,7 +49,7 @@ function createPart({ counts, spindleLength, rowCount }) {
     drawing: <Spindle length={spindleLength} />,
     silhouette: <Path d={getSpindleOutline(spindleLength)} />,
   };
-  const getHomes = total =>
+  const getSupplyPoses = total =>
     splitArea(createArea(48, 290, 224, 88), total, Math.ceil(total / 12)).map(
       ({ x, y }, index) => ({
         x: x + 10 * getNoise(index),
@@ -78,7 +78,7 @@ function createPart({ counts, spindleLength, rowCount }) {
       </>
     ),
     supplyArea,
-    pieces: createSupply(counts, piece, getHomes),
+    pieces: createSupply(counts, piece, getSupplyPoses),
     targets: counts.map((count, index) => {
       const area = columnAreas[index];
       return {
@@ -123,8 +123,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'fill-spindle-box',
-  kind: 'counting',
   Engine: CountEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

@@ -69,8 +69,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'fit-geometric-insets',
-  kind: 'shapes',
   Engine: ShapeFitEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -78,7 +76,7 @@ export const definition = {
       id: 'insets',
       background: <Tray area={supplyArea} />,
       supplyArea,
-      homes: splitArea(createArea(14, 220, 292, 166), 5, 3),
+      supplyPoses: splitArea(createArea(14, 220, 292, 166), 5, 3),
       pieces: SHAPES.map(shape => ({
         id: shape,
         value: shape,

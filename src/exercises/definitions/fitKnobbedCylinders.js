@@ -123,8 +123,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'fit-knobbed-cylinders',
-  kind: 'shapes',
   Engine: ShapeFitEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -144,7 +142,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: splitArea(createArea(34, 260, 252, 138), 6).map(
+      supplyPoses: splitArea(createArea(34, 260, 252, 138), 6).map(
         ({ x }, index) => ({ x, y: index % 2 ? 354 : 298 }),
       ),
       getMismatchPose,

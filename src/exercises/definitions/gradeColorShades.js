@@ -58,7 +58,7 @@ function createPart(colorName) {
       </>
     ),
     supplyArea,
-    homes: splitArea(createArea(16, 174, 288, 214), 7, 4).map(
+    supplyPoses: splitArea(createArea(16, 174, 288, 214), 7, 4).map(
       (cell, index) => ({ ...cell, rotation: index % 2 ? 5 : -4, scale: 0.94 }),
     ),
     pieces,
@@ -82,8 +82,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'grade-color-shades',
-  kind: 'sequencing',
   Engine: OrderEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: ['blue', 'red', 'green'].map(createPart),

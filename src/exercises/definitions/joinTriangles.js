@@ -14,17 +14,17 @@ const matArea = createArea(6, 2, 308, 236);
 const supplyArea = createArea(6, 246, 308, 152);
 
 // Every triangle is isosceles, with its black edge as the base: `width` long and `height` from the apex.
-const createRight = width => ({
+const createRightTriangle = width => ({
   value: 'rightTriangle',
   width,
   height: width / 2,
 });
-const createEquilateral = width => ({
+const createEquilateralTriangle = width => ({
   value: 'equilateralTriangle',
   width,
   height: (width * Math.sqrt(3)) / 2,
 });
-const createObtuse = width => ({
+const createObtuseTriangle = width => ({
   value: 'obtuseTriangle',
   width,
   height: width / (2 * Math.sqrt(3)),
@@ -72,10 +72,10 @@ function createPart({
   id,
   color,
   shape,
-  spareShape,
+  distractorShape,
   rotations,
   edgeDistance = 0,
-  homes,
+  supplyPoses,
   centerDrawing,
 }) {
   return {
@@ -88,7 +88,7 @@ function createPart({
       </>
     ),
     supplyArea,
-    homes: homes.map(([x, y, rotation]) => ({
+    supplyPoses: supplyPoses.map(([x, y, rotation]) => ({
       x,
       y,
       rotation,
@@ -96,7 +96,7 @@ function createPart({
     })),
     getMismatchPose: (piece, target) =>
       advancePose(target.pose, (piece.height - shape.height) / 2),
-    pieces: [...rotations.map(() => shape), spareShape].map(
+    pieces: [...rotations.map(() => shape), distractorShape].map(
       (pieceShape, index) => ({
         ...pieceShape,
         id: `triangle-${index}`,
@@ -131,7 +131,7 @@ function createPart({
 }
 
 function Thumbnail() {
-  const shape = createRight(104);
+  const shape = createRightTriangle(104);
   return (
     <>
       <Positioned x={-26} y={-68} rotation={-45}>
@@ -144,42 +144,40 @@ function Thumbnail() {
   );
 }
 
-const THREE_HOMES = [
+const THREE_SUPPLY_POSES = [
   [84, 344, 0],
   [160, 302, 180],
   [236, 344, 0],
 ];
 
 export const definition = {
-  id: 'join-triangles',
-  kind: 'shapes',
   Engine: ShapeFitEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
     createPart({
       id: 'square',
       color: palette.green,
-      shape: createRight(220),
-      spareShape: createEquilateral(156),
+      shape: createRightTriangle(220),
+      distractorShape: createEquilateralTriangle(156),
       rotations: [-45, 135],
-      homes: THREE_HOMES,
+      supplyPoses: THREE_SUPPLY_POSES,
     }),
     createPart({
       id: 'rhombus',
       color: palette.red,
-      shape: createEquilateral(148),
-      spareShape: createRight(206),
+      shape: createEquilateralTriangle(148),
+      distractorShape: createRightTriangle(206),
       rotations: [-90, 90],
-      homes: THREE_HOMES,
+      supplyPoses: THREE_SUPPLY_POSES,
     }),
     createPart({
       id: 'hexagon',
       color: palette.blue,
-      shape: createObtuse(176),
-      spareShape: createEquilateral(88),
+      shape: createObtuseTriangle(176),
+      distractorShape: createEquilateralTriangle(88),
       rotations: [-60, 60, 180],
       edgeDistance: 50.8,
-      homes: [
+      supplyPoses: [
         [88, 288, 0],
         [232, 288, 0],
         [88, 354, 0],

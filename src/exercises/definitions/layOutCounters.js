@@ -45,7 +45,7 @@ const counter = {
   silhouette: <Circle r={DIAMETER / 2} />,
 };
 
-function getHomes(total) {
+function getSupplyPoses(total) {
   const columnCount = Math.ceil(total / (total > 12 ? 3 : 2));
   return jitterPoints(
     splitArea(createArea(50, 311, 220, 70), total, columnCount),
@@ -76,7 +76,7 @@ function createPart(counts) {
       </>
     ),
     supplyArea,
-    pieces: createSupply(counts, counter, getHomes),
+    pieces: createSupply(counts, counter, getSupplyPoses),
     targets: counts.map((count, index) => {
       const area = columnAreas[index];
       return {
@@ -118,8 +118,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'lay-out-counters',
-  kind: 'counting',
   Engine: CountEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

@@ -32,8 +32,6 @@ function getCardPose(rowArea, cardArea) {
 }
 
 export const definition = {
-  id: 'match-animal-young',
-  kind: 'matching',
   Engine: PairMatchEngine,
   thumbnail: [
     { sprite: Horse, x: -24, scale: 1.3 },
@@ -57,7 +55,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: rowAreas.map(({ y }, index) => ({
+      supplyPoses: rowAreas.map(({ y }, index) => ({
         x: supplyArea.x,
         y,
         rotation: index % 2 ? 4 : -4,

@@ -41,7 +41,7 @@ function createPart(id, noteIndexes) {
       </>
     ),
     supplyArea,
-    homes: shelfAreas.map(({ y }) => ({ x: supplyArea.x, y })),
+    supplyPoses: shelfAreas.map(({ y }) => ({ x: supplyArea.x, y })),
     pieces: noteIndexes.map(noteIndex => {
       const sound = bellSounds[noteIndex];
       return {
@@ -68,7 +68,7 @@ function createPart(id, noteIndexes) {
           value: 'sample',
           label,
           sound,
-          home: { x: area.x - 44, y: area.y },
+          supplyPose: { x: area.x - 44, y: area.y },
         },
       };
     }),
@@ -89,8 +89,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'match-bell-pitches',
-  kind: 'music',
   Engine: PairMatchEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [createPart('wide', [7, 3, 0]), createPart('close', [5, 4, 2])],

@@ -42,9 +42,14 @@ function createPart(id, colorNames) {
       </>
     ),
     supplyArea,
-    homes: splitArea(createArea(14, 268, 292, 128), colorNames.length).map(
-      (cell, index) => ({ ...cell, rotation: index % 2 ? 3 : -3, scale: 0.94 }),
-    ),
+    supplyPoses: splitArea(
+      createArea(14, 268, 292, 128),
+      colorNames.length,
+    ).map((cell, index) => ({
+      ...cell,
+      rotation: index % 2 ? 3 : -3,
+      scale: 0.94,
+    })),
     pieces: colorNames.map(colorName => ({
       ...TABLET,
       id: colorName,
@@ -82,8 +87,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'match-color-tablets',
-  kind: 'matching',
   Engine: PairMatchEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

@@ -78,8 +78,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'match-leaf-outlines',
-  kind: 'matching',
   Engine: PairMatchEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -97,11 +95,13 @@ export const definition = {
       ),
       hidesEmptySlots: true,
       supplyArea,
-      homes: splitArea(createArea(14, 298, 292, 96), 4).map((cell, index) => ({
-        ...cell,
-        rotation: index % 2 ? 8 : -8,
-        scale: 0.64,
-      })),
+      supplyPoses: splitArea(createArea(14, 298, 292, 96), 4).map(
+        (cell, index) => ({
+          ...cell,
+          rotation: index % 2 ? 8 : -8,
+          scale: 0.64,
+        }),
+      ),
       pieces: SPECIES.map(species => ({
         id: species,
         value: species,

@@ -58,8 +58,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'match-solids-to-objects',
-  kind: 'shapes',
   Engine: PairMatchEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -76,7 +74,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: splitArea(createArea(14, 308, 292, 86), 4),
+      supplyPoses: splitArea(createArea(14, 308, 292, 86), 4),
       pieces: FORMS.map(form => ({
         id: form,
         value: form,

@@ -57,8 +57,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'order-bell-pitches',
-  kind: 'music',
   Engine: OrderEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -95,7 +93,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: slotAreas.map(({ x }, index) => ({
+      supplyPoses: slotAreas.map(({ x }, index) => ({
         x,
         y: supplyArea.y + (index % 2 ? 8 : -12),
       })),

@@ -38,8 +38,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'order-hand-washing-steps',
-  kind: 'practical',
   Engine: OrderEngine,
   thumbnail: [
     { sprite: Thumbnail },

@@ -41,7 +41,7 @@ function Stair({ rodCount, band }) {
 
 /** The rods shorter than `lengths` are already in the stair, which is scaled to fill the mat. */
 function createPart(lengths) {
-  const givenCount = lengths[0] - 1;
+  const fixedCount = lengths[0] - 1;
   const maxLength = Math.max(...lengths);
   const band = {
     width: 280 / maxLength,
@@ -60,12 +60,12 @@ function createPart(lengths) {
     background: (
       <>
         <Rug area={stairArea} color={feltColors.linen} />
-        <Stair rodCount={givenCount} band={band} />
+        <Stair rodCount={fixedCount} band={band} />
         <Rug area={supplyArea} color={palette.wood} />
       </>
     ),
     supplyArea,
-    homes: splitArea(createArea(6, 212, 308, 180), 3, 1),
+    supplyPoses: splitArea(createArea(6, 212, 308, 180), 3, 1),
     pieces,
     targets: [
       createStack({
@@ -73,7 +73,7 @@ function createPart(lengths) {
         area: stairArea,
         firstPiece: pieces[0],
         getPose: (piece, precedingPieces) =>
-          getStairPose(piece.value, givenCount + precedingPieces.length, band),
+          getStairPose(piece.value, fixedCount + precedingPieces.length, band),
       }),
     ],
   };
@@ -88,8 +88,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'order-number-rods',
-  kind: 'counting',
   Engine: OrderEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

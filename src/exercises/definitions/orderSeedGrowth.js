@@ -54,8 +54,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'order-seed-growth',
-  kind: 'sequencing',
   Engine: OrderEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [part],

@@ -55,8 +55,6 @@ function StandingBell({ color }) {
 }
 
 export const definition = {
-  id: 'play-bells',
-  kind: 'music',
   Engine: InstrumentEngine,
   thumbnail: [
     { sprite: StandingBell, x: -46, scale: 0.68, color: 'red' },

@@ -9,8 +9,6 @@ import { WipeEngine } from '../engines/wipe/WipeEngine';
 import { createCells } from '../engines/wipe/wipeState';
 
 export const definition = {
-  id: 'polish-shoe',
-  kind: 'practical',
   Engine: WipeEngine,
   thumbnail: [
     { sprite: LeatherShoe, x: -10, y: -4, scale: 0.36 },

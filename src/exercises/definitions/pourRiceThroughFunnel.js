@@ -19,8 +19,6 @@ function Funnel() {
 }
 
 export const definition = {
-  id: 'pour-rice-through-funnel',
-  kind: 'practical',
   Engine: PourEngine,
   thumbnail: [
     { sprite: Pitcher, x: -32, scale: 1.15, color: 'red' },
@@ -35,9 +33,9 @@ export const definition = {
       material: riceFunnel,
       vesselLabels: [strings.exercises.pourIntoFunnel],
       setup: {
-        home: { x: 134, y: 258 },
+        restPoint: { x: 134, y: 258 },
         rimY: FUNNEL_RIM_Y,
-        reach: 64,
+        aimDistance: 64,
         vessels: [{ x: JAR_X, capacity: 1.1, targetVolume: 1 }],
         gentleRate: 0.17,
         steepRate: 0.55,

@@ -9,8 +9,6 @@ import { PourEngine } from '../engines/pour/PourEngine';
 const GLASS_CAPACITY = 0.6;
 
 export const definition = {
-  id: 'pour-water-to-line',
-  kind: 'practical',
   Engine: PourEngine,
   thumbnail: [
     { sprite: ClearPitcher, x: -42, scale: 1.1 },
@@ -27,9 +25,9 @@ export const definition = {
       material: waterGlasses,
       vesselLabels: strings.exercises.pourIntoGlass,
       setup: {
-        home: { x: 136, y: 30 },
+        restPoint: { x: 136, y: 30 },
         rimY: GLASS_RIM_Y,
-        reach: 35,
+        aimDistance: 35,
         // The lines add up to exactly one pitcher.
         vessels: [
           { x: 134, capacity: GLASS_CAPACITY, targetVolume: 0.24 },

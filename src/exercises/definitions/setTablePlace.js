@@ -4,7 +4,7 @@ import { palette } from '../../theme';
 import { strings } from '../../translations';
 import { expandToTouchTarget } from '../drag';
 import { ShapeFitEngine } from '../engines/shapeFit/ShapeFitEngine';
-import { getAskewPose } from '../engines/shapeFit/shapeFitState';
+import { getMisalignedPose } from '../engines/shapeFit/shapeFitState';
 import { createArea } from '../geometry';
 import { Positioned, Rug, Tray } from '../materials';
 import { tableware } from './drawings/placeSetting';
@@ -15,12 +15,27 @@ const placematArea = createArea(6, 2, 308, 196);
 const supplyArea = createArea(6, 206, 308, 192);
 
 const LAYOUT = {
-  plate: { pose: { x: 138, y: 124 }, home: { x: 68, y: 300, scale: 0.86 } },
-  fork: { pose: { x: 46, y: 128 }, home: { x: 176, y: 240, rotation: 90 } },
-  knife: { pose: { x: 222, y: 128 }, home: { x: 178, y: 301, rotation: 90 } },
-  spoon: { pose: { x: 282, y: 128 }, home: { x: 176, y: 362, rotation: 90 } },
-  glass: { pose: { x: 246, y: 40 }, home: { x: 268, y: 340 } },
-  napkin: { pose: { x: 54, y: 40 }, home: { x: 268, y: 262, rotation: 84 } },
+  plate: {
+    pose: { x: 138, y: 124 },
+    supplyPose: { x: 68, y: 300, scale: 0.86 },
+  },
+  fork: {
+    pose: { x: 46, y: 128 },
+    supplyPose: { x: 176, y: 240, rotation: 90 },
+  },
+  knife: {
+    pose: { x: 222, y: 128 },
+    supplyPose: { x: 178, y: 301, rotation: 90 },
+  },
+  spoon: {
+    pose: { x: 282, y: 128 },
+    supplyPose: { x: 176, y: 362, rotation: 90 },
+  },
+  glass: { pose: { x: 246, y: 40 }, supplyPose: { x: 268, y: 340 } },
+  napkin: {
+    pose: { x: 54, y: 40 },
+    supplyPose: { x: 268, y: 262, rotation: 84 },
+  },
 };
 const ITEMS = Object.keys(LAYOUT);
 
@@ -30,7 +45,7 @@ function getMismatchPose(piece, target) {
   const { pose: platePose } = LAYOUT.plate;
   return piece.value === 'plate'
     ? { x: x + 58 * Math.sign(platePose.x - x), y: Math.max(y, 62) }
-    : getAskewPose(piece, target);
+    : getMisalignedPose(piece, target);
 }
 
 function Thumbnail() {
@@ -45,8 +60,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'set-table-place',
-  kind: 'practical',
   Engine: ShapeFitEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -67,7 +80,7 @@ export const definition = {
           id: item,
           value: item,
           label: names[item],
-          home: LAYOUT[item].home,
+          supplyPose: LAYOUT[item].supplyPose,
           heldRotation: 0,
           silhouette: <Path d={outline} />,
         };

@@ -102,8 +102,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'sort-first-sounds',
-  kind: 'letters',
   Engine: SortEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -129,7 +127,7 @@ export const definition = {
       ),
       supplyArea,
       // Equal bounds, so that every touch on the deck picks its top card.
-      homes: pieces.map((_, index) => ({
+      supplyPoses: pieces.map((_, index) => ({
         x: supplyArea.x,
         y: supplyArea.y - 2,
         rotation: index % 2 ? 2.5 : -2.5,

@@ -106,8 +106,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'sort-golden-beads',
-  kind: 'counting',
   Engine: SortEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [
@@ -127,7 +125,7 @@ export const definition = {
       ),
       hidesEmptySlots: true,
       supplyArea,
-      homes: splitArea(createArea(10, 266, 300, 124), 9, 5).map(cell => ({
+      supplyPoses: splitArea(createArea(10, 266, 300, 124), 9, 5).map(cell => ({
         ...cell,
         scale: 0.86,
       })),

@@ -140,7 +140,7 @@ function createPart(id, vehicles) {
     background,
     supplyArea,
     targets,
-    homes: splitArea(createArea(10, 246, 300, 144), 6, 3).map(
+    supplyPoses: splitArea(createArea(10, 246, 300, 144), 6, 3).map(
       (cell, index) => ({ ...cell, rotation: index % 2 ? 2 : -2, scale: 0.92 }),
     ),
     pieces: vehicles.map(({ name, element, ...picture }) => ({
@@ -165,8 +165,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'sort-land-water-air',
-  kind: 'matching',
   Engine: SortEngine,
   thumbnail: [
     { sprite: Thumbnail },

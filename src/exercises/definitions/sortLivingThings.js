@@ -94,8 +94,6 @@ function CardBack({ category: { color, emblem }, picture }) {
 }
 
 export const definition = {
-  id: 'sort-living-things',
-  kind: 'matching',
   Engine: SortEngine,
   thumbnail: [
     { sprite: Fern, x: -22, y: -10, scale: 1.6 },
@@ -123,7 +121,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: splitArea(createArea(12, 237, 296, 150), 8, 4).map(
+      supplyPoses: splitArea(createArea(12, 237, 296, 150), 8, 4).map(
         (cell, index) => ({
           ...cell,
           rotation: 3 * getNoise(index),

@@ -60,8 +60,6 @@ function SampleTray({ volume, area }) {
 }
 
 export const definition = {
-  id: 'sort-shaker-volume',
-  kind: 'music',
   Engine: SortEngine,
   thumbnail: [
     { sprite: SoundShaker, x: -40, scale: 1.3, color: 'blue' },
@@ -80,7 +78,7 @@ export const definition = {
         </>
       ),
       supplyArea,
-      homes: splitArea(createArea(24, 237, 272, 150), 6, 3).map(
+      supplyPoses: splitArea(createArea(24, 237, 272, 150), 6, 3).map(
         ({ x, y }, index) => ({
           x: x + (index < 3 ? -20 : 20),
           y,
@@ -107,7 +105,7 @@ export const definition = {
             ...createShaker(`sample-${volume}`, volume, 'blue'),
             value: 'sample',
             label,
-            home: { x: SAMPLE_X, y: area.y },
+            supplyPose: { x: SAMPLE_X, y: area.y },
           },
         };
       }),

@@ -35,7 +35,7 @@ function getPose(piece, precedingPieces) {
   return { x: TOWER.x, y: TOWER.baseY - towerHeight - piece.height / 2 };
 }
 
-function createPart(id, sizes, homes) {
+function createPart(id, sizes, supplyPoses) {
   const pieces = sizes.map((size, index) => ({
     id: `cube-${index + 1}`,
     value: index + 1,
@@ -54,7 +54,7 @@ function createPart(id, sizes, homes) {
       </>
     ),
     supplyArea,
-    homes: homes.map(([x, y], index) => ({
+    supplyPoses: supplyPoses.map(([x, y], index) => ({
       x,
       y,
       rotation: 7 * getNoise(index),
@@ -86,8 +86,6 @@ function Thumbnail() {
 }
 
 export const definition = {
-  id: 'stack-pink-tower',
-  kind: 'sequencing',
   Engine: OrderEngine,
   thumbnail: [{ sprite: Thumbnail }],
   parts: [

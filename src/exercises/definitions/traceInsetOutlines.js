@@ -51,8 +51,6 @@ function LayeredDesign() {
 }
 
 export const definition = {
-  id: 'trace-inset-outlines',
-  kind: 'shapes',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: LayeredDesign, x: -16 },

@@ -11,8 +11,6 @@ import { Fish, Octopus } from './drawings/smallAnimals';
 const TracedBoard = createBoardSprite(chalk);
 
 export const definition = {
-  id: 'trace-letters-bfog',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 'g', x: -20, y: -4 },

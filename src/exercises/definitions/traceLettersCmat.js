@@ -10,8 +10,6 @@ import { Tent } from './drawings/everydayObjects';
 const TracedBoard = createBoardSprite(sandpaper);
 
 export const definition = {
-  id: 'trace-letters-cmat',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 'a', x: -20, y: -4 },

@@ -10,8 +10,6 @@ import { Egg, Nest, SpiderWeb } from './drawings/smallAnimals';
 const TracedBoard = createBoardSprite(yarn);
 
 export const definition = {
-  id: 'trace-letters-dwen',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 'd', x: -20, y: -4 },

@@ -10,8 +10,6 @@ import { Umbrella } from './drawings/everydayObjects';
 const TracedBoard = createBoardSprite(slate);
 
 export const definition = {
-  id: 'trace-letters-hjul',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 'u', x: -20, y: -4 },

@@ -12,8 +12,6 @@ import { Van } from './drawings/roadVehicles';
 const TracedBoard = createBoardSprite(clay);
 
 export const definition = {
-  id: 'trace-letters-kqvxyz',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 'z', x: -20, y: -4 },

@@ -11,8 +11,6 @@ import { Ladybug } from './drawings/smallAnimals';
 const TracedBoard = createBoardSprite(sand);
 
 export const definition = {
-  id: 'trace-letters-srip',
-  kind: 'letters',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: 's', x: -20, y: -4 },

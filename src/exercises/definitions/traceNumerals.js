@@ -6,8 +6,6 @@ import { CountingBeads } from './drawings/CountingBeads';
 const TracedBoard = createBoardSprite(sandpaper);
 
 export const definition = {
-  id: 'trace-numerals',
-  kind: 'counting',
   Engine: TraceEngine,
   thumbnail: [
     { sprite: TracedBoard, text: '3', x: -24, y: -4 },

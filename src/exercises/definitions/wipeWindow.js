@@ -5,8 +5,6 @@ import { WipeEngine } from '../engines/wipe/WipeEngine';
 import { createCells } from '../engines/wipe/wipeState';
 
 export const definition = {
-  id: 'wipe-window',
-  kind: 'practical',
   Engine: WipeEngine,
   thumbnail: [
     { sprite: Window, x: -14, y: -4, scale: 1.1 },

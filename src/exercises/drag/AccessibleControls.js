@@ -3,20 +3,29 @@ import { toRectProps } from '../geometry';
 import { AccessibleRegion } from '../stage';
 import { getPlacedPieces, SUPPLY_ID } from './placements';
 
+function isCoveredInPile(view, pieceViews) {
+  if (!view.pileArea) {
+    return false;
+  }
+  const pileViews = pieceViews.filter(
+    ({ pileArea }) => pileArea === view.pileArea,
+  );
+  return view !== pileViews.at(-1);
+}
+
+function compareReadingOrder(first, second) {
+  return (
+    first.touchArea.y - second.touchArea.y ||
+    first.touchArea.x - second.touchArea.x
+  );
+}
+
 /** Exposes tap, then tap, to screen readers. A pile exposes only its top piece. */
 export function AccessibleControls({ board }) {
   const { part, state, pieceViews, holdPiece, handleTap } = board;
   const exposedViews = pieceViews
-    .filter(
-      ({ pileArea }, index) =>
-        !pileArea ||
-        !pieceViews.slice(index + 1).some(view => view.pileArea === pileArea),
-    )
-    .sort(
-      (first, second) =>
-        first.touchArea.y - second.touchArea.y ||
-        first.touchArea.x - second.touchArea.x,
-    );
+    .filter(view => !isCoveredInPile(view, pieceViews))
+    .sort(compareReadingOrder);
 
   return (
     <>

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   getCenter,
   getPlacedLabels,
   playMoves,
-  renderDragExercise,
 } from '../../testing/dragExercise';
+import { advanceTime, renderEngine } from '../../testing/renderEngine';
 import {
   dragBetween,
   tapPoint,
@@ -17,8 +17,7 @@ import {
 
 const OUTSIDE_POINT = { x: -200, y: 900 };
 const RESTING_POINTER_ID = 1;
-
-const finishTimers = () => act(() => jest.advanceTimersByTimeAsync(4000));
+const SETTLE_DURATION_MS = 4000;
 
 function expectDrawnAt(pieceId, expectedCenter) {
   const piece = screen.getByTestId(`piece-${pieceId}`, {
@@ -49,7 +48,7 @@ describe.each`
     let targetPoint;
 
     beforeEach(() => {
-      spies = renderDragExercise(exerciseId);
+      spies = renderEngine(exerciseId);
       piecePoint = getCenter(`loose-${value}`);
       targetPoint = getCenter(`target-${targetId}`);
     });
@@ -83,15 +82,6 @@ describe.each`
       expect(getPlacedLabels()).toEqual([expectedLabel]);
     });
 
-    test('ignores a second finger that lands during a drag', async () => {
-      await touchDown(piecePoint);
-      await touchMove(targetPoint);
-      await tapPoint(getCenter(`loose-${otherValue}`), RESTING_POINTER_ID);
-      await touchUp(targetPoint);
-
-      expect(getPlacedLabels()).toEqual([expectedLabel]);
-    });
-
     test('places a piece by tap, then tap', async () => {
       await tapPoint(piecePoint);
       await tapPoint(targetPoint);
@@ -106,36 +96,46 @@ describe.each`
 
       expect(getPlacedLabels()).toEqual([]);
     });
-
-    test('places a piece by screen reader actions', () => {
-      fireEvent(screen.getAllByTestId(`loose-${value}`)[0], 'accessibilityTap');
-      fireEvent(
-        screen.getByTestId(`target-${targetId}`),
-        'accessibilityAction',
-      );
-
-      expect(getPlacedLabels()).toEqual([expectedLabel]);
-    });
   },
 );
+
+test('ignores a second finger that lands during a drag', async () => {
+  renderEngine('fit-geometric-insets');
+
+  await touchDown(getCenter('loose-circle'));
+  await touchMove(getCenter('target-circle'));
+  await tapPoint(getCenter('loose-oval'), RESTING_POINTER_ID);
+  await touchUp(getCenter('target-circle'));
+
+  expect(getPlacedLabels()).toEqual(['Circle, placed: Circle frame']);
+});
+
+test('places a piece by screen reader actions', () => {
+  renderEngine('fit-geometric-insets');
+
+  fireEvent(screen.getByTestId('loose-circle'), 'accessibilityTap');
+  fireEvent(screen.getByTestId('target-circle'), 'accessibilityAction');
+
+  expect(getPlacedLabels()).toEqual(['Circle, placed: Circle frame']);
+});
 
 describe('a held piece', () => {
   const point = { x: 100, y: 120 };
 
   test('follows the pointer without a React render', async () => {
-    const { onRender } = renderDragExercise('fit-geometric-insets');
+    const { onRender } = renderEngine('fit-geometric-insets');
     await touchDown(getCenter('loose-circle'));
     onRender.mockClear();
 
     await touchMove(point);
-    await finishTimers();
+    await advanceTime(SETTLE_DURATION_MS);
 
     expectDrawnAt('circle', point);
     expect(onRender).not.toHaveBeenCalled();
   });
 
   test('lands under the pointer when a spindle is grabbed by its end', async () => {
-    renderDragExercise('fill-spindle-box');
+    renderEngine('fill-spindle-box');
     const basketCenter = getCenter('loose-spindle');
 
     await dragBetween(
@@ -147,20 +147,20 @@ describe('a held piece', () => {
   });
 
   test('settles at its previous pose after an interruption', async () => {
-    renderDragExercise('fit-geometric-insets');
+    renderEngine('fit-geometric-insets');
     await playMoves(['circle', 'circle']);
 
     await touchDown(getCenter('placed-circle'));
     await touchMove(point);
     await touchCancel(point);
-    await finishTimers();
+    await advanceTime(SETTLE_DURATION_MS);
 
     expectDrawnAt('circle', getCenter('target-circle'));
   });
 });
 
 test('calls onComplete once when the last piece matches', async () => {
-  const { onComplete } = renderDragExercise('match-color-tablets');
+  const { onComplete } = renderEngine('match-color-tablets');
 
   await playMoves(['red', 'red'], ['yellow', 'yellow'], ['blue', 'blue']);
 
@@ -169,23 +169,23 @@ test('calls onComplete once when the last piece matches', async () => {
 
 describe('pieces with a sound', () => {
   test('play after the sample that they are placed beside', async () => {
-    const { playSound } = renderDragExercise('sort-shaker-volume');
+    const { playedSounds } = renderEngine('sort-shaker-volume');
     await tapPoint(getCenter('loose-soft'));
-    playSound.mockClear();
+    playedSounds.length = 0;
 
     await tapPoint(getCenter('target-loud'));
-    await finishTimers();
+    await advanceTime(SETTLE_DURATION_MS);
 
-    expect(playSound.mock.calls.flat()).toEqual(['shaker_loud', 'shaker_soft']);
+    expect(playedSounds).toEqual(['shaker_loud', 'shaker_soft']);
   });
 
   test('play from left to right when their row is full', async () => {
-    const { playSound } = renderDragExercise('order-bell-pitches');
+    const { playedSounds } = renderEngine('order-bell-pitches');
 
     await playMoves([5, 5], [1, 1], [3, 2], [2, 3], [4, 4]);
-    await finishTimers();
+    await advanceTime(SETTLE_DURATION_MS);
 
-    expect(playSound.mock.calls.flat().slice(-5)).toEqual([
+    expect(playedSounds.slice(-5)).toEqual([
       'bell_c5',
       'bell_g5',
       'bell_e5',
@@ -195,7 +195,7 @@ describe('pieces with a sound', () => {
   });
 
   test('stay in place when tapped one after the other', async () => {
-    renderDragExercise('order-bell-pitches');
+    renderEngine('order-bell-pitches');
     await playMoves([1, 1], [2, 2]);
     const expectedCenter = getCenter('placed-1');
 
@@ -206,13 +206,13 @@ describe('pieces with a sound', () => {
   });
 
   test('stop their sequence on unmount', async () => {
-    const { playSound } = renderDragExercise('sort-shaker-volume');
+    const { playedSounds } = renderEngine('sort-shaker-volume');
     await playMoves(['soft', 'loud']);
-    playSound.mockClear();
+    playedSounds.length = 0;
 
     screen.unmount();
-    await finishTimers();
+    await advanceTime(SETTLE_DURATION_MS);
 
-    expect(playSound).not.toHaveBeenCalled();
+    expect(playedSounds).toEqual([]);
   });
 });

@@ -9,77 +9,23 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, { G, Rect } from 'react-native-svg';
-import { palette } from '../../theme';
-import { toRectProps } from '../geometry';
 import { useStageScale } from '../stage';
+import {
+  getLayerBounds,
+  PieceFaces,
+  PieceLayer,
+  PieceShadow,
+} from './pieceLayers';
 
-/** Space in stage units around a piece for strokes and edges that exceed its size. */
-const PADDING = 8;
 /** A lifted piece grows by this many units, so small pieces show around the finger. */
 const LIFT_GROWTH = 16;
 const MAX_LIFTED_SCALE = 1.4;
+const SELECTED_LIFT_DISTANCE = 6;
 const FOLLOW_SPRING = { mass: 0.25, stiffness: 1600, damping: 40 };
 const SETTLE_SPRING = { mass: 1, stiffness: 240, damping: 26 };
-const WOBBLE_SPRING = { mass: 1, stiffness: 420, damping: 9 };
-const FLIP_TIMING = { duration: 700 };
-
-function PieceLayer({ piece, style, children }) {
-  const { x, y, width, height } = toRectProps(piece, -PADDING);
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, style]}>
-      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
-        {children}
-      </Svg>
-    </Animated.View>
-  );
-}
-
-function PieceShadow({ piece, lift }) {
-  const stageScale = useStageScale();
-  const style = useAnimatedStyle(() => ({
-    opacity: 0.14 + 0.06 * lift.value,
-    transform: [
-      { translateX: (0.5 + 4 * lift.value) * stageScale },
-      { translateY: (1.5 + 8 * lift.value) * stageScale },
-    ],
-  }));
-  return (
-    <PieceLayer piece={piece} style={style}>
-      <G
-        fill={palette.charcoal.shade}
-        stroke={palette.charcoal.shade}
-        strokeWidth={0}
-      >
-        {piece.silhouette ?? <Rect {...toRectProps(piece)} rx={6} />}
-      </G>
-    </PieceLayer>
-  );
-}
-
-function PieceFaces({ piece, isFlipped }) {
-  // 1 shows the front and -1 the back.
-  const facing = useDerivedValue(() =>
-    withTiming(isFlipped ? -1 : 1, FLIP_TIMING),
-  );
-  const frontStyle = useAnimatedStyle(() => ({
-    opacity: facing.value > 0 ? 1 : 0,
-    transform: [{ scaleX: facing.value }],
-  }));
-  const backStyle = useAnimatedStyle(() => ({
-    opacity: facing.value < 0 ? 1 : 0,
-    transform: [{ scaleX: -facing.value }],
-  }));
-  return (
-    <>
-      <PieceLayer piece={piece} style={frontStyle}>
-        {piece.drawing}
-      </PieceLayer>
-      <PieceLayer piece={piece} style={backStyle}>
-        {piece.backDrawing}
-      </PieceLayer>
-    </>
-  );
-}
+const VIBRATION_DEGREES = 9;
+const VIBRATION_TIMING = { duration: 60 };
+const VIBRATION_SPRING = { mass: 1, stiffness: 420, damping: 9 };
 
 /** Follows `drag` while it names this piece, and otherwise settles at the given pose. */
 export const DraggablePiece = memo(function DraggablePiece({
@@ -108,19 +54,22 @@ export const DraggablePiece = memo(function DraggablePiece({
   const lift = useDerivedValue(() =>
     withSpring(isLifted.value ? 1 : 0, SETTLE_SPRING),
   );
-  const wobble = useSharedValue(0);
+  const vibrationAngle = useSharedValue(0);
 
   useEffect(() => {
     if (playCount > 0) {
-      wobble.value = withSequence(
-        withTiming(9, { duration: 60 }),
-        withSpring(0, WOBBLE_SPRING),
+      vibrationAngle.value = withSequence(
+        withTiming(VIBRATION_DEGREES, VIBRATION_TIMING),
+        withSpring(0, VIBRATION_SPRING),
       );
     }
-  }, [playCount, wobble]);
+  }, [playCount, vibrationAngle]);
 
   const poseStyle = useAnimatedStyle(() => {
-    const center = ownDrag.value ?? { x, y: isSelected ? y - 6 : y };
+    const center = ownDrag.value ?? {
+      x,
+      y: isSelected ? y - SELECTED_LIFT_DISTANCE : y,
+    };
     const spring = ownDrag.value ? FOLLOW_SPRING : SETTLE_SPRING;
     const angle = ownDrag.value ? heldRotation : rotation;
     return {
@@ -137,11 +86,11 @@ export const DraggablePiece = memo(function DraggablePiece({
       ],
     };
   });
-  const wobbleStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${wobble.value}deg` }],
+  const vibrationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${vibrationAngle.value}deg` }],
   }));
 
-  const frame = toRectProps(piece, -PADDING);
+  const frame = getLayerBounds(piece);
   const frameStyle = {
     left: frame.x * stageScale,
     top: frame.y * stageScale,
@@ -159,7 +108,7 @@ export const DraggablePiece = memo(function DraggablePiece({
       {piece.backDrawing ? (
         <PieceFaces piece={piece} isFlipped={isFlipped} />
       ) : (
-        <PieceLayer piece={piece} style={wobbleStyle}>
+        <PieceLayer piece={piece} style={vibrationStyle}>
           {(isPlaced && piece.placedDrawing) || piece.drawing}
         </PieceLayer>
       )}

@@ -12,6 +12,9 @@ import { TouchMarker } from '../stage';
 const DELAY_MS = 1500;
 const DURATION_MS = 2800;
 const REPEAT_COUNT = 3;
+// Fractions of one repetition.
+const VISIBLE_RANGE = [0.01, 0.99];
+const TRAVEL_RANGE = [0.1, 0.9];
 
 /** A touch marker that demonstrates one move. With reduced motion it stays hidden. */
 export function MoveHint({
@@ -28,9 +31,10 @@ export function MoveHint({
   }, [progress]);
 
   const marker = useDerivedValue(() => ({
-    x: interpolate(progress.value, [0.1, 0.9], [fromX, toX], 'clamp'),
-    y: interpolate(progress.value, [0.1, 0.9], [fromY, toY], 'clamp'),
-    isVisible: progress.value > 0.01 && progress.value < 0.99,
+    x: interpolate(progress.value, TRAVEL_RANGE, [fromX, toX], 'clamp'),
+    y: interpolate(progress.value, TRAVEL_RANGE, [fromY, toY], 'clamp'),
+    isVisible:
+      progress.value > VISIBLE_RANGE[0] && progress.value < VISIBLE_RANGE[1],
   }));
 
   return <TouchMarker marker={marker} />;

@@ -1,4 +1,4 @@
-import { getBounds } from '../geometry';
+import { getPieceArea } from '../geometry';
 import { expandToTouchTarget } from './hitTesting';
 import { findTarget, SUPPLY_ID } from './placements';
 
@@ -17,7 +17,7 @@ import { findTarget, SUPPLY_ID } from './placements';
  * @property {Element} [backDrawing] Shown while the pose is flipped.
  * @property {Element} [silhouette] Unpainted shape of the shadow. Defaults to the bounding box.
  * @property {number} [heldRotation] Degrees to which it turns while held.
- * @property {Pose} [home] Fixed pose in the supply.
+ * @property {Pose} [supplyPose] Fixed pose in the supply.
  * @property {object} [pileArea] Touch area shared by the loose pieces of one pile.
  * @property {string} [sound] Played when the piece is touched.
  *
@@ -25,10 +25,10 @@ import { findTarget, SUPPLY_ID } from './placements';
  * @property {Element} background SVG in stage units.
  * @property {object} supplyArea
  * @property {boolean} [hidesEmptySlots] Omits the dashed slots of a pair or a sort.
- * @property {Pose[]} [homes] Dealt at random to the pieces that have no `home`.
+ * @property {Pose[]} [supplyPoses] Assigned at random to the pieces that have no `supplyPose`.
  * @property {Piece[]} pieces
  * @property {object[]} targets `{ id, label, area }`, the engine's own fields, and
- *   an optional `sample`: an immovable Piece with a `home` and a `sound`.
+ *   an optional `sample`: an immovable Piece with a `supplyPose` and a `sound`.
  *
  * @typedef {object} DragRules The exports of an engine's state module. Each takes
  *   `(part, state)`, followed by the parameters named here.
@@ -42,14 +42,14 @@ import { findTarget, SUPPLY_ID } from './placements';
 
 function createPieceView(piece, pose, target) {
   const pileArea = target ? undefined : piece.pileArea;
-  const bounds = getBounds(piece, pose);
+  const area = getPieceArea(piece, pose);
   return {
     piece,
     pose,
     target,
     pileArea,
-    bounds,
-    touchArea: pileArea ?? expandToTouchTarget(bounds),
+    area,
+    touchArea: pileArea ?? expandToTouchTarget(area),
   };
 }
 
@@ -58,7 +58,7 @@ export function getPieceViews(rules, part, state) {
   const sampleViews = part.targets
     .filter(target => target.sample)
     .map(({ sample }) => ({
-      ...createPieceView(sample, sample.home),
+      ...createPieceView(sample, sample.supplyPose),
       isMovable: false,
     }));
   const movableViews = state.drawOrder.map(pieceId => {
@@ -66,7 +66,7 @@ export function getPieceViews(rules, part, state) {
     const target = findTarget(part, state, piece);
     const pose = target
       ? rules.getPlacedPose(part, state, piece, target)
-      : state.homes[pieceId];
+      : state.supplyPoses[pieceId];
     return { ...createPieceView(piece, pose, target), isMovable: true };
   });
   return [...sampleViews, ...movableViews];
@@ -98,12 +98,16 @@ export function isMoveTap(selectedView, tappedView, destinationId) {
   return destinationId !== (selectedView.target?.id ?? SUPPLY_ID);
 }
 
+/** A count target has `count`, a pattern target has `values`, and every other has `value`. */
+function isExpectedFirst(piece, { count, value, values = [value] }) {
+  return count > 0 || values[0] === piece.value;
+}
+
 /** Returns `{ from, to }` of a move that puts a loose piece on a target that expects it. */
 export function findFirstMove(part, pieceViews) {
   for (const { piece, pose } of [...pieceViews].reverse()) {
-    const target = part.targets.find(
-      ({ value, values, count }) =>
-        count > 0 || (value ?? values?.[0]) === piece.value,
+    const target = part.targets.find(candidate =>
+      isExpectedFirst(piece, candidate),
     );
     if (target) {
       return {

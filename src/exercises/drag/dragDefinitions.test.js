@@ -1,5 +1,5 @@
 import { minTouchTarget } from '../../theme';
-import { getBounds, getDistance, toRectProps } from '../geometry';
+import { getPieceArea, getDistance, toRectProps } from '../geometry';
 import { exerciseSummaries, loadExercise } from '../registry';
 import { STAGE_HEIGHT, STAGE_WIDTH } from '../stage';
 import { findDestinationId } from './hitTesting';
@@ -26,9 +26,9 @@ describe.each(dragParts)('%s', (_, part) => {
   });
 
   test('keeps loose pieces and piles a touch target apart', () => {
-    const { homes } = createBoardState(part);
+    const { supplyPoses } = createBoardState(part);
     const centers = [
-      ...new Set(pieces.map(piece => piece.pileArea ?? homes[piece.id])),
+      ...new Set(pieces.map(piece => piece.pileArea ?? supplyPoses[piece.id])),
     ];
     const distances = centers.flatMap((center, index) =>
       centers.slice(index + 1).map(other => getDistance(center, other)),
@@ -37,11 +37,11 @@ describe.each(dragParts)('%s', (_, part) => {
     expect(Math.min(...distances)).toBeGreaterThanOrEqual(minTouchTarget.child);
   });
 
-  test('keeps every piece on the stage in every deal', () => {
+  test('keeps every piece on the stage at every supply pose', () => {
     const overflowingRects = pieces
       .flatMap(piece =>
-        (part.homes ?? [piece.home]).map(home =>
-          toRectProps(getBounds(piece, home)),
+        (part.supplyPoses ?? [piece.supplyPose]).map(supplyPose =>
+          toRectProps(getPieceArea(piece, supplyPose)),
         ),
       )
       .filter(
@@ -80,15 +80,15 @@ test.each([
 });
 
 test.each([0, 0.5, 0.99])(
-  'deals no piece to its solved position when random returns %d',
+  'leaves no piece in its solved position when random returns %d',
   randomValue => {
     const [part] = loadExercise('order-seed-growth').parts;
 
-    const { homes } = createBoardState(part, () => randomValue);
+    const { supplyPoses } = createBoardState(part, () => randomValue);
 
     expect(
       part.pieces.filter(
-        (piece, index) => homes[piece.id] === part.homes[index],
+        (piece, index) => supplyPoses[piece.id] === part.supplyPoses[index],
       ),
     ).toEqual([]);
   },

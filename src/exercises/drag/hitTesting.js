@@ -13,22 +13,30 @@ export function expandToTouchTarget(area) {
   };
 }
 
-/** Returns the item whose `area` is nearest to `point`: by edge, then by center, then the last. */
-function findNearest(items, point) {
+/** Compares by the distance to the edge, and on a tie by the distance to the center. */
+function isNearer(area, otherArea, point) {
   'worklet';
-  return items.reduce((nearest, item) => {
-    const difference =
-      getDistanceToArea(point, item.area) -
-        getDistanceToArea(point, nearest.area) ||
-      getDistance(point, item.area) - getDistance(point, nearest.area);
-    return difference <= 0 ? item : nearest;
-  }, items[0]);
+  const edgeDistance = getDistanceToArea(point, area);
+  const otherEdgeDistance = getDistanceToArea(point, otherArea);
+  return edgeDistance === otherEdgeDistance
+    ? getDistance(point, area) < getDistance(point, otherArea)
+    : edgeDistance < otherEdgeDistance;
+}
+
+/** Returns the item whose `area` is nearest to `point`. A tie goes to the later item. */
+function findNearestItem(items, point) {
+  'worklet';
+  return items.reduce(
+    (nearest, item) =>
+      isNearer(nearest.area, item.area, point) ? nearest : item,
+    items[0],
+  );
 }
 
 /** `hitBoxes` are ordered back to front; each has the drawn `area` and a larger `touchArea`. */
 export function findHitBox(hitBoxes, point) {
   'worklet';
-  return findNearest(
+  return findNearestItem(
     hitBoxes.filter(
       ({ touchArea }) => getDistanceToArea(point, touchArea) === 0,
     ),
@@ -41,7 +49,7 @@ export function findDestinationId(part, point) {
   if (getDistanceToArea(point, part.supplyArea) === 0) {
     return SUPPLY_ID;
   }
-  return findNearest(
+  return findNearestItem(
     part.targets.filter(
       ({ area }) => getDistanceToArea(point, area) <= DROP_MARGIN,
     ),

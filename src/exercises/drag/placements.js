@@ -1,5 +1,5 @@
 /**
- * State operations shared by the drag engines. A state holds `homes` (each piece's
+ * State operations shared by the drag engines. A state holds `supplyPoses` (each piece's
  * pose in the supply), `drawOrder` (piece ids, back to front) and `placements`
  * (`{ targetId, index }` of each placed piece).
  */
@@ -7,7 +7,7 @@
 /** Destination id of the tray, mat or dish that holds the loose pieces. */
 export const SUPPLY_ID = 'supply';
 
-/** Sattolo's shuffle, which moves every item and so never deals the solved order. */
+/** Sattolo's shuffle, which moves every item and so never yields the solved order. */
 function shuffleItems(items, random) {
   const shuffled = [...items];
   for (let index = shuffled.length - 1; index > 0; index--) {
@@ -20,12 +20,15 @@ function shuffleItems(items, random) {
   return shuffled;
 }
 
-/** Deals `part.homes` at random to the pieces; a piece's own `home` takes precedence. */
+/** Assigns `part.supplyPoses` at random to the pieces; a piece's own `supplyPose` takes precedence. */
 export function createBoardState(part, random = Math.random) {
   const pieces = shuffleItems(part.pieces, random);
   return {
-    homes: Object.fromEntries(
-      pieces.map((piece, index) => [piece.id, piece.home ?? part.homes[index]]),
+    supplyPoses: Object.fromEntries(
+      pieces.map((piece, index) => [
+        piece.id,
+        piece.supplyPose ?? part.supplyPoses[index],
+      ]),
     ),
     drawOrder: pieces.map(piece => piece.id),
     placements: {},
@@ -87,15 +90,15 @@ export function replaceOccupant(part, state, piece, target) {
 
 /** Moves `piece` to the position of `placedPiece`, and `placedPiece` to where `piece` was. */
 export function swapPieces(state, piece, placedPiece) {
-  const placements = {
-    ...state.placements,
-    [piece.id]: state.placements[placedPiece.id],
-    [placedPiece.id]: state.placements[piece.id],
-  };
-  return removePlacements(
-    { ...state, placements },
-    placements[placedPiece.id] ? [] : [placedPiece],
-  );
+  const source = state.placements[piece.id];
+  const destination = state.placements[placedPiece.id];
+  const placements = { ...state.placements, [piece.id]: destination };
+  if (source) {
+    placements[placedPiece.id] = source;
+  } else {
+    delete placements[placedPiece.id];
+  }
+  return { ...state, placements };
 }
 
 export function swapWithOccupant(part, state, piece, target) {

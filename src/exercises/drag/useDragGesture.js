@@ -5,9 +5,9 @@ import { STAGE_HEIGHT, STAGE_WIDTH, usePointerTracking } from '../stage';
 import { findDestinationId, findHitBox } from './hitTesting';
 
 /** Keeps the pointer on a held piece: within its bounds, or at its center if it turns. */
-function getMaxOffset(piece, bounds) {
+function getMaxOffset(piece, area) {
   return piece.heldRotation === undefined
-    ? { x: bounds.width / 2, y: bounds.height / 2 }
+    ? { x: area.width / 2, y: area.height / 2 }
     : { x: 0, y: 0 };
 }
 
@@ -20,15 +20,13 @@ export function useDragGesture(board) {
   const drag = useSharedValue(null);
 
   // Worklets copy what they capture to the UI runtime, so they capture no React elements.
-  const hitBoxes = pieceViews.map(
-    ({ piece, bounds, touchArea, isMovable }) => ({
-      pieceId: piece.id,
-      area: bounds,
-      maxOffset: getMaxOffset(piece, bounds),
-      touchArea,
-      isMovable,
-    }),
-  );
+  const hitBoxes = pieceViews.map(({ piece, area, touchArea, isMovable }) => ({
+    pieceId: piece.id,
+    area,
+    maxOffset: getMaxOffset(piece, area),
+    touchArea,
+    isMovable,
+  }));
   const hasSelection = state.selectedPieceId !== null;
   const handleTapAt = (pieceId, point) =>
     board.handleTap(pieceId, findDestinationId(part, point));

@@ -31,7 +31,7 @@ export function splitArea(area, cellCount, columnCount = cellCount) {
 }
 
 /** Returns the bounding box of `piece` at `pose`. */
-export function getBounds(piece, { x, y, rotation = 0, scale = 1 }) {
+export function getPieceArea(piece, { x, y, rotation = 0, scale = 1 }) {
   const sine = Math.abs(Math.sin((rotation * Math.PI) / 180)) * scale;
   const cosine = Math.abs(Math.cos((rotation * Math.PI) / 180)) * scale;
   return {

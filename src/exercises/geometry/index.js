@@ -1,6 +1,6 @@
 export {
   createArea,
-  getBounds,
+  getPieceArea,
   getDistanceToArea,
   splitArea,
   toRectProps,
@@ -12,4 +12,9 @@ export {
   createPolylinePath,
   EMPTY_PATH,
 } from './pathData';
-export { getDistance, isInsideBounds, subdivideSegment } from './points';
+export {
+  getDistance,
+  interpolatePoint,
+  isInsideBounds,
+  subdivideSegment,
+} from './points';

@@ -1,6 +1,7 @@
 /** Deterministic pseudorandom value from -1 to 1, so textures are equal on every mount. */
 export function getNoise(seed) {
   'worklet';
+  // A sine hash; the constants are arbitrary.
   return (Math.abs(Math.sin(seed * 12.9898 + 1) * 43758.5453) % 2) - 1;
 }
 

@@ -10,4 +10,5 @@ export {
   useStageScale,
 } from './Stage';
 export { TouchMarker } from './TouchMarker';
+export { useCompletion } from './useCompletion';
 export { usePointerTracking } from './usePointerTracking';

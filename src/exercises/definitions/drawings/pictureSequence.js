@@ -62,7 +62,7 @@ export function createSequencePart({
       </>
     ),
     supplyArea,
-    homes: slotAreas.map(({ x }, index) => ({
+    supplyPoses: slotAreas.map(({ x }, index) => ({
       x,
       y: supplyArea.y + (index % 2 ? 3 : -6),
       scale: 0.9,

@@ -48,12 +48,12 @@ export function isComplete(part, state) {
   );
 }
 
-/** Returns exactly as many copies of `piece` as `counts` sum to, at `getHomes(total)`. */
-export function createSupply(counts, piece, getHomes) {
+/** Returns exactly as many copies of `piece` as `counts` sum to, at `getSupplyPoses(total)`. */
+export function createSupply(counts, piece, getSupplyPoses) {
   const total = counts.reduce((sum, count) => sum + count, 0);
-  return getHomes(total).map((home, index) => ({
+  return getSupplyPoses(total).map((supplyPose, index) => ({
     ...piece,
     id: `${piece.value}-${index}`,
-    home,
+    supplyPose,
   }));
 }

@@ -9,13 +9,9 @@ const KEY_EXIT_MARGIN = 8;
 /** Returns the index of the key under `point`, or -1. `heldIndex` is the pointer's previous key. */
 export function findKeyIndex(keyBounds, point, heldIndex = -1) {
   'worklet';
-  const held = keyBounds[heldIndex];
   const isStillHeld =
-    held &&
-    Math.abs(point.x - held.x - held.width / 2) <
-      held.width / 2 + KEY_EXIT_MARGIN &&
-    Math.abs(point.y - held.y - held.height / 2) <
-      held.height / 2 + KEY_EXIT_MARGIN;
+    heldIndex >= 0 &&
+    isInsideBounds(keyBounds[heldIndex], point, KEY_EXIT_MARGIN);
   return isStillHeld
     ? heldIndex
     : keyBounds.findIndex(bounds => isInsideBounds(bounds, point));

@@ -1,5 +1,5 @@
 import { DragSurface, EmptySlot, useDragBoard } from '../../drag';
-import { getBounds } from '../../geometry';
+import { getPieceArea } from '../../geometry';
 import * as orderState from './orderState';
 
 /** Outlines every slot of a row, or the first position of a stack. */
@@ -12,7 +12,10 @@ export function OrderEngine({ part, onComplete }) {
   return (
     <DragSurface board={board}>
       {emptyTargets.map(target => (
-        <EmptySlot key={target.id} area={getBounds(firstPiece, target.pose)} />
+        <EmptySlot
+          key={target.id}
+          area={getPieceArea(firstPiece, target.pose)}
+        />
       ))}
     </DragSurface>
   );

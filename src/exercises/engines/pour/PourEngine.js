@@ -1,10 +1,8 @@
 import {
-  useAnimatedReaction,
   useDerivedValue,
   useFrameCallback,
   useSharedValue,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { roundStroke } from '../../../illustrations/primitives';
 import { EMPTY_PATH, isInsideBounds } from '../../geometry';
 import {
@@ -13,11 +11,12 @@ import {
   StageDrawing,
   StageTouchArea,
   TouchMarker,
+  useCompletion,
   usePointerTracking,
 } from '../../stage';
 import { Pitcher } from './Pitcher';
+import { advancePour } from './pourSimulation';
 import {
-  advancePour,
   createPourState,
   findVesselIndex,
   getPitcherBounds,
@@ -30,6 +29,8 @@ import {
 
 /** Limits the step after a stall, such as a return from the background. */
 const MAX_FRAME_MS = 100;
+const PITCHER_MARKER_OFFSET = { x: -44, y: 62 };
+const VESSEL_MARKER_OFFSET_Y = 24;
 
 /**
  * Plays a part `{ setup, vesselLabels, material }`. The material draws a static
@@ -46,14 +47,8 @@ export function PourEngine({ part, onComplete }) {
     pour.value = advancePour(setup, pour.value, seconds);
   });
 
-  useAnimatedReaction(
-    () => isPourComplete(setup, pour.value),
-    (isComplete, wasComplete) => {
-      if (isComplete && !wasComplete) {
-        scheduleOnRN(onComplete);
-      }
-    },
-  );
+  const isComplete = useDerivedValue(() => isPourComplete(setup, pour.value));
+  useCompletion(isComplete, onComplete);
 
   const isHintVisible = useDerivedValue(
     () =>
@@ -64,8 +59,11 @@ export function PourEngine({ part, onComplete }) {
   );
   const marker = useDerivedValue(() => {
     const point = pour.value.isSelected
-      ? { x: setup.vessels[0].x, y: setup.rimY + 24 }
-      : { x: setup.home.x - 44, y: setup.home.y + 62 };
+      ? { x: setup.vessels[0].x, y: setup.rimY + VESSEL_MARKER_OFFSET_Y }
+      : {
+          x: setup.restPoint.x + PITCHER_MARKER_OFFSET.x,
+          y: setup.restPoint.y + PITCHER_MARKER_OFFSET.y,
+        };
     return { ...point, isVisible: isHintVisible.value };
   });
 
@@ -74,7 +72,7 @@ export function PourEngine({ part, onComplete }) {
     return isInsideBounds(getPitcherBounds(pour.value.spout), point);
   };
 
-  const findTappedVessel = point => {
+  const findTappedVesselIndex = point => {
     'worklet';
     return pour.value.isSelected ? findVesselIndex(setup, point) : -1;
   };
@@ -82,11 +80,11 @@ export function PourEngine({ part, onComplete }) {
   const gesture = usePointerTracking({
     hitTest: point => {
       'worklet';
-      return isOnPitcher(point) || findTappedVessel(point) >= 0;
+      return isOnPitcher(point) || findTappedVesselIndex(point) >= 0;
     },
     onStart: point => {
       'worklet';
-      if (findTappedVessel(point) < 0) {
+      if (findTappedVesselIndex(point) < 0) {
         pour.value = holdPitcher(pour.value, point);
       }
     },
@@ -98,7 +96,7 @@ export function PourEngine({ part, onComplete }) {
     },
     onEnd: (point, isTap) => {
       'worklet';
-      const vesselIndex = findTappedVessel(point);
+      const vesselIndex = findTappedVesselIndex(point);
       if (pour.value.grip) {
         pour.value = releasePitcher(pour.value, isTap);
       } else if (vesselIndex >= 0) {

@@ -1,3 +1,5 @@
+import { interpolatePoint } from '../../geometry';
+
 // Pitcher coordinates have their origin at the spout. Tilt is clockwise, in radians.
 
 export const PITCHER_HEIGHT = 106;
@@ -25,6 +27,8 @@ export const PITCHER_OUTLINE = [
 /** Cross-section area of the contents of a full pitcher. */
 const FULL_AREA = 5900;
 const BISECTION_COUNT = 10;
+/** While pouring, the surface is slightly above the spout. */
+const MIN_SURFACE_DEPTH = -4;
 
 /** Returns how far each point lies below the spout when the pitcher is at `tilt`. */
 export function getDepths(points, tilt) {
@@ -48,11 +52,7 @@ export function clipOutline(tilt, surfaceDepth) {
       polygon.push(point);
     }
     if (depth * nextDepth < 0) {
-      const ratio = depth / (depth - nextDepth);
-      polygon.push({
-        x: point.x + (next.x - point.x) * ratio,
-        y: point.y + (next.y - point.y) * ratio,
-      });
+      polygon.push(interpolatePoint(point, next, depth / (depth - nextDepth)));
     }
   });
   return polygon;
@@ -95,13 +95,13 @@ export function getPouringTilt(fillFraction) {
   );
 }
 
-/** Returns the depth of the level surface. While pouring it stands just above the spout. */
+/** Returns the depth of the level surface below the spout. */
 export function getSurfaceDepth(fillFraction, tilt) {
   'worklet';
   return findByBisection(
     depth => getFillFraction(tilt, depth),
     fillFraction,
-    -4,
+    MIN_SURFACE_DEPTH,
     PITCHER_HEIGHT,
   );
 }

@@ -8,13 +8,19 @@ export {
   returnPiece,
 } from '../../drag/placements';
 
-export function getAskewPose(piece, { pose }) {
-  return { x: pose.x + 7, y: pose.y - 7, rotation: (pose.rotation ?? 0) + 16 };
+const MISALIGNMENT = { x: 7, y: -7, rotation: 16 };
+
+export function getMisalignedPose(piece, { pose }) {
+  return {
+    x: pose.x + MISALIGNMENT.x,
+    y: pose.y + MISALIGNMENT.y,
+    rotation: (pose.rotation ?? 0) + MISALIGNMENT.rotation,
+  };
 }
 
 /** `part.getMismatchPose(piece, target)` overrides how a mismatched piece rests. */
 export function getPlacedPose(part, state, piece, target) {
-  const { getMismatchPose = getAskewPose } = part;
+  const { getMismatchPose = getMisalignedPose } = part;
   return piece.value === target.value
     ? target.pose
     : getMismatchPose(piece, target);

@@ -1,5 +1,5 @@
 import { DragSurface, EmptySlot, useDragBoard } from '../../drag';
-import { getBounds } from '../../geometry';
+import { getPieceArea } from '../../geometry';
 import * as sortState from './sortState';
 
 export function SortEngine({ part, onComplete }) {
@@ -16,7 +16,7 @@ export function SortEngine({ part, onComplete }) {
         emptyCells.map(cell => (
           <EmptySlot
             key={`${cell.x},${cell.y}`}
-            area={getBounds(part.pieces[0], cell)}
+            area={getPieceArea(part.pieces[0], cell)}
           />
         ))}
     </DragSurface>

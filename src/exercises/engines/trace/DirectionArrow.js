@@ -5,8 +5,10 @@ import { createPolylinePath, EMPTY_PATH } from '../../geometry';
 import { DerivedPath } from '../../stage';
 
 const LEAD_POINT_COUNT = 12;
-const WING_LENGTH = 12;
-const WING_ANGLE = 0.75;
+const SHAFT_POINT_COUNT = 5;
+const TANGENT_POINT_COUNT = 2;
+const ARROWHEAD_LENGTH = 12;
+const ARROWHEAD_ANGLE = 0.75;
 
 /** An arrow just ahead of the drawn line, outlined so that it shows on every material. */
 export function DirectionArrow({ strokes, trace }) {
@@ -17,15 +19,18 @@ export function DirectionArrow({ strokes, trace }) {
     if (!tip) {
       return EMPTY_PATH;
     }
-    const previous = stroke[tipIndex - 2];
+    const previous = stroke[tipIndex - TANGENT_POINT_COUNT];
     const direction = Math.atan2(tip.y - previous.y, tip.x - previous.x);
-    const [leftWing, rightWing] = [-WING_ANGLE, WING_ANGLE].map(angle => ({
-      x: tip.x - WING_LENGTH * Math.cos(direction + angle),
-      y: tip.y - WING_LENGTH * Math.sin(direction + angle),
-    }));
+    const [leftCorner, rightCorner] = [-ARROWHEAD_ANGLE, ARROWHEAD_ANGLE].map(
+      angle => ({
+        x: tip.x - ARROWHEAD_LENGTH * Math.cos(direction + angle),
+        y: tip.y - ARROWHEAD_LENGTH * Math.sin(direction + angle),
+      }),
+    );
     return (
-      createPolylinePath(stroke.slice(tipIndex - 5, tipIndex + 1)) +
-      createPolylinePath([leftWing, tip, rightWing])
+      createPolylinePath(
+        stroke.slice(tipIndex - SHAFT_POINT_COUNT, tipIndex + 1),
+      ) + createPolylinePath([leftCorner, tip, rightCorner])
     );
   });
 

@@ -1,12 +1,9 @@
 import { useMemo } from 'react';
 import {
-  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
-  withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
 import { roundStroke } from '../../../illustrations/primitives';
 import { strings } from '../../../translations';
 import {
@@ -16,6 +13,7 @@ import {
   StageDrawing,
   StageTouchArea,
   TouchMarker,
+  useCompletion,
   usePointerTracking,
   useStageScale,
 } from '../../stage';
@@ -58,14 +56,17 @@ export function TraceEngine({ part, onComplete }) {
   const scale = useStageScale();
   const strokes = useMemo(() => samplePart(part), [part]);
   const trace = useSharedValue(INITIAL_TRACE);
-  const completion = useSharedValue(0);
+  const isComplete = useDerivedValue(() =>
+    isTraceComplete(strokes, trace.value),
+  );
+  const completion = useCompletion(isComplete, onComplete);
 
   const linePath = useDerivedValue(() =>
     createLinePath(getDrawnStrokes(strokes, trace.value)),
   );
   const head = useDerivedValue(() => ({
     ...getHeadPoint(strokes, trace.value),
-    isVisible: !isTraceComplete(strokes, trace.value),
+    isVisible: !isComplete.value,
   }));
   const toolStyle = useAnimatedStyle(() => ({
     opacity: 1 - completion.value,
@@ -74,16 +75,6 @@ export function TraceEngine({ part, onComplete }) {
       { translateY: head.value.y * scale },
     ],
   }));
-
-  useAnimatedReaction(
-    () => isTraceComplete(strokes, trace.value),
-    (isComplete, wasComplete) => {
-      if (isComplete && !wasComplete) {
-        completion.value = withTiming(1, { duration: 700 });
-        scheduleOnRN(onComplete);
-      }
-    },
-  );
 
   const gesture = usePointerTracking({
     hitTest: point => {

@@ -1,5 +1,10 @@
 import { pointsOnPath } from 'points-on-path';
-import { createPolylinePath, EMPTY_PATH, getDistance } from '../../geometry';
+import {
+  createPolylinePath,
+  EMPTY_PATH,
+  getDistance,
+  interpolatePoint,
+} from '../../geometry';
 import { glyphs } from '../../handwriting/glyphs';
 
 /** Distance in stage units between consecutive points of a sampled stroke. */
@@ -41,10 +46,7 @@ export function sampleStroke(pathData, { scale = 1, x = 0, y = 0 } = {}) {
     const to = vertices[vertexIndex + 1];
     const fraction =
       (distance - distances[vertexIndex]) / getDistance(from, to);
-    points.push({
-      x: from.x + (to.x - from.x) * fraction,
-      y: from.y + (to.y - from.y) * fraction,
-    });
+    points.push(interpolatePoint(from, to, fraction));
   }
   return [...points, vertices.at(-1)];
 }

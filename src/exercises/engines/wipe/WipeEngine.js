@@ -8,7 +8,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
-import { scheduleOnRN } from 'react-native-worklets';
 import { EMPTY_PATH } from '../../geometry';
 import {
   AccessibleRegion,
@@ -19,6 +18,7 @@ import {
   StageDrawing,
   StageTouchArea,
   TouchMarker,
+  useCompletion,
   usePointerTracking,
   useStageScale,
 } from '../../stage';
@@ -30,6 +30,7 @@ import {
 } from './wipeState';
 
 const STAGE_BOUNDS = { x: 0, y: 0, width: STAGE_WIDTH, height: STAGE_HEIGHT };
+const TOOL_RETURN_TIMING = { duration: 450 };
 
 /** Draws every cell that has had fewer than `layer.removedAtPass` passes. */
 function CoatLayer({ layer, cells, passes }) {
@@ -51,19 +52,23 @@ function CoatLayer({ layer, cells, passes }) {
 /** Plays a part `{ label, surface, material }`. The tool follows a finger anywhere on the stage. */
 export function WipeEngine({ part, onComplete }) {
   const { surface } = part;
-  const { Background, Tool, coatOutline, coatLayers, toolHome } = part.material;
+  const { Background, Tool, coatOutline, coatLayers, toolRestPoint } =
+    part.material;
   const scale = useStageScale();
   const passes = useSharedValue(createPasses(surface));
-  const toolPoint = useSharedValue(toolHome);
+  const toolPoint = useSharedValue(toolRestPoint);
   const pointerPoint = useSharedValue(null);
   const lastTapPoint = useSharedValue(null);
-  const coatOpacity = useSharedValue(1);
+  const isComplete = useDerivedValue(() =>
+    isWipeComplete(surface, passes.value),
+  );
+  const completion = useCompletion(isComplete, onComplete);
 
   const marker = useDerivedValue(() => ({
-    ...toolHome,
+    ...toolRestPoint,
     isVisible: pointerPoint.value === null,
   }));
-  const coatStyle = useAnimatedStyle(() => ({ opacity: coatOpacity.value }));
+  const coatStyle = useAnimatedStyle(() => ({ opacity: 1 - completion.value }));
   const toolStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: toolPoint.value.x * scale },
@@ -71,20 +76,10 @@ export function WipeEngine({ part, onComplete }) {
     ],
   }));
 
-  useAnimatedReaction(
-    () => isWipeComplete(surface, passes.value),
-    (isComplete, wasComplete) => {
-      if (isComplete && !wasComplete) {
-        coatOpacity.value = withTiming(0, { duration: 700 });
-        scheduleOnRN(onComplete);
-      }
-    },
-  );
-
   const returnTool = () => {
     'worklet';
     lastTapPoint.value = null;
-    toolPoint.value = withTiming(toolHome, { duration: 450 });
+    toolPoint.value = withTiming(toolRestPoint, TOOL_RETURN_TIMING);
   };
 
   const gesture = usePointerTracking({

@@ -38,13 +38,18 @@ test('wiping every column completes the surface', () => {
   expect(isWipeComplete(surface, wipeColumns([10, 30]))).toBe(true);
 });
 
-test('a surface with several passes needs repeated rubbing', () => {
+describe('a surface that needs three passes', () => {
   const leather = { ...surface, passCount: 3 };
 
-  expect(isWipeComplete(leather, wipeColumns([10, 30]))).toBe(false);
-  expect(isWipeComplete(leather, wipeColumns([10, 30, 10, 30, 10, 30]))).toBe(
-    true,
-  );
+  test('is incomplete after one', () => {
+    expect(isWipeComplete(leather, wipeColumns([10, 30]))).toBe(false);
+  });
+
+  test('is complete after three', () => {
+    expect(isWipeComplete(leather, wipeColumns([10, 30, 10, 30, 10, 30]))).toBe(
+      true,
+    );
+  });
 });
 
 test('a motionless tool wipes nothing', () => {

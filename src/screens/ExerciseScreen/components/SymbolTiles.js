@@ -10,9 +10,8 @@ const FACE = { x: 5, y: 5, width: 54, height: 54, rx: 14 };
 
 /** The page of letters or numerals that contains the selected one. */
 export function SymbolTiles({ parts, selectedIndex, onSelect }) {
-  const pageSize = Math.ceil(
-    parts.length / Math.ceil(parts.length / MAX_TILE_COUNT),
-  );
+  const pageCount = Math.ceil(parts.length / MAX_TILE_COUNT);
+  const pageSize = Math.ceil(parts.length / pageCount);
   const firstIndex = selectedIndex - (selectedIndex % pageSize);
 
   return (

@@ -136,7 +136,7 @@ const createHazeLayer = removedAtPass => ({
 export const dullShoe = {
   Background,
   Tool,
-  toolHome: { x: 160, y: 342 },
+  toolRestPoint: { x: 160, y: 342 },
   coatOutline: UPPER_OUTLINE,
   coatLayers: [1, 2, 3].map(createHazeLayer),
 };

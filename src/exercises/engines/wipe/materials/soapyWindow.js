@@ -122,7 +122,7 @@ const createFoamLayer = (radius, jitter, pathProps) => ({
 export const soapyWindow = {
   Background,
   Tool,
-  toolHome: { x: 160, y: 336 },
+  toolRestPoint: { x: 160, y: 336 },
   coatOutline: `M${PANE.x} ${PANE.y}h${PANE.width}v${PANE.height}h${-PANE.width}z`,
   coatLayers: [
     createFoamLayer(15, 1.5, {

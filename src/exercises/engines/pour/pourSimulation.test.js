@@ -1,6 +1,6 @@
 import { loadExercise } from '../../registry';
+import { advancePour } from './pourSimulation';
 import {
-  advancePour,
   createPourState,
   holdPitcher,
   isPourComplete,
@@ -53,14 +53,19 @@ test('the poured volume does not depend on the frame rate', () => {
   expect(slowState.pitcherVolume).toBeCloseTo(fastState.pitcherVolume, 1);
 });
 
-test('pouring to every line completes the work with an empty pitcher', () => {
+test('pouring to every line empties the pitcher', () => {
   const state = [0, 1, 2].reduce(pourByTap, createPourState(water));
 
   expect(state.pitcherVolume).toBeCloseTo(0);
+});
+
+test('pouring to every line completes the part', () => {
+  const state = [0, 1, 2].reduce(pourByTap, createPourState(water));
+
   expect(isPourComplete(water, state)).toBe(true);
 });
 
-test('the work is incomplete while a glass is below its line and water remains', () => {
+test('the part is incomplete while a glass is below its line and water remains', () => {
   const state = [0, 1].reduce(pourByTap, createPourState(water));
 
   expect(isPourComplete(water, state)).toBe(false);
