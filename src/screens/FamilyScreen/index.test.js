@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { selectSelectedChildId } from '../../state';
 import {
   buildMemberScenario,
@@ -90,6 +91,14 @@ describe('members', () => {
     await pressControl('Remove from family');
     expect(await screen.findByText('Dad was removed')).toBeOnTheScreen();
     expect(screen.queryByText('Dad')).toBeNull();
+  });
+
+  test('a confirmation opens in the modal of the menu', async () => {
+    await renderFamily(buildOwnerScenario());
+    await pressControl('Manage Dad');
+    const menuModal = screen.UNSAFE_getByType(Modal).instance;
+    await pressControl('Make owner');
+    expect(screen.UNSAFE_getByType(Modal).instance).toBe(menuModal);
   });
 
   test('a removal while offline says that it needs a connection', async () => {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  ConfirmSheet,
+  Confirmation,
   ListGroup,
   ListRow,
   Notice,
@@ -15,7 +15,7 @@ import {
 } from '../../../state';
 import { strings } from '../../../translations';
 
-function TransferSheet({ member, onClose }) {
+function TransferConfirmation({ member, onClose }) {
   const dispatch = useDispatch();
   const isPlusActive = useSelector(selectIsPlusActive);
 
@@ -25,8 +25,7 @@ function TransferSheet({ member, onClose }) {
   }
 
   return (
-    <ConfirmSheet
-      title={strings.family.transferTitle(member.displayName)}
+    <Confirmation
       message={strings.family.transferMessage(member.displayName)}
       confirmLabel={strings.family.makeOwner}
       confirmVariant="primary"
@@ -36,11 +35,11 @@ function TransferSheet({ member, onClose }) {
       {isPlusActive && (
         <Notice tone="info" message={strings.family.transferPlus} />
       )}
-    </ConfirmSheet>
+    </Confirmation>
   );
 }
 
-function RemovalSheet({ member, onClose }) {
+function RemovalConfirmation({ member, onClose }) {
   const dispatch = useDispatch();
 
   async function confirmRemoval() {
@@ -49,8 +48,7 @@ function RemovalSheet({ member, onClose }) {
   }
 
   return (
-    <ConfirmSheet
-      title={strings.family.removeTitle(member.displayName)}
+    <Confirmation
       message={strings.family.removeMessage(member.displayName)}
       confirmLabel={strings.family.remove}
       onConfirm={confirmRemoval}
@@ -59,30 +57,40 @@ function RemovalSheet({ member, onClose }) {
   );
 }
 
-/** The owner's actions on another member. Choosing one replaces the menu with its confirmation. */
+/**
+ * The owner's actions on another member. The menu and its confirmations share one
+ * `Sheet`, because iOS does not present a modal while it is dismissing another.
+ */
 export function MemberSheet({ member, onClose }) {
-  const [action, setAction] = useState(null);
-  if (action === 'transfer') {
-    return <TransferSheet member={member} onClose={onClose} />;
-  }
-  if (action === 'remove') {
-    return <RemovalSheet member={member} onClose={onClose} />;
-  }
+  const [step, setStep] = useState('menu');
+  const titles = {
+    menu: member.displayName,
+    transfer: strings.family.transferTitle(member.displayName),
+    removal: strings.family.removeTitle(member.displayName),
+  };
   return (
-    <Sheet title={member.displayName} onClose={onClose}>
-      <ListGroup>
-        <ListRow
-          icon="key-outline"
-          title={strings.family.makeOwner}
-          onPress={() => setAction('transfer')}
-        />
-        <ListRow
-          isDestructive
-          icon="person-remove-outline"
-          title={strings.family.remove}
-          onPress={() => setAction('remove')}
-        />
-      </ListGroup>
+    <Sheet title={titles[step]} onClose={onClose}>
+      {step === 'menu' && (
+        <ListGroup>
+          <ListRow
+            icon="key-outline"
+            title={strings.family.makeOwner}
+            onPress={() => setStep('transfer')}
+          />
+          <ListRow
+            isDestructive
+            icon="person-remove-outline"
+            title={strings.family.remove}
+            onPress={() => setStep('removal')}
+          />
+        </ListGroup>
+      )}
+      {step === 'transfer' && (
+        <TransferConfirmation member={member} onClose={onClose} />
+      )}
+      {step === 'removal' && (
+        <RemovalConfirmation member={member} onClose={onClose} />
+      )}
     </Sheet>
   );
 }
