@@ -149,7 +149,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
   side: { flex: 1, alignItems: 'center' },
   again: {
     height: minTouchTarget.child,
-    minWidth: '36%',
+    minWidth: 108,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
