@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useImperativeHandle, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -9,6 +8,7 @@ import { spacing } from '../theme';
 import { formatRelativeDate } from '../utils/format';
 import { AppText } from './AppText';
 import { ObservationCard } from './ObservationCard';
+import { VirtualList } from './VirtualList';
 
 /** FlashList recycles a row only for another of the same `type`. */
 const createRows = observations =>
@@ -72,15 +72,12 @@ export function ObservationList({
   }));
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}
       getItemType={getRowType}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}

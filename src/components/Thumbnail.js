@@ -1,16 +1,7 @@
-import { StyleSheet, View } from 'react-native';
 import { Scene } from '../illustrations';
 import { radii } from '../theme';
 
 export function Thumbnail({ scene, area, size = 72 }) {
-  const dimensions = { width: size, height: size };
-  return (
-    <View style={[styles.frame, dimensions]}>
-      <Scene scene={scene} area={area} style={dimensions} />
-    </View>
-  );
+  const style = { width: size, height: size, borderRadius: radii.input };
+  return <Scene scene={scene} area={area} style={style} />;
 }
-
-const styles = StyleSheet.create({
-  frame: { borderRadius: radii.input, overflow: 'hidden' },
-});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import {
   ScreenHeader,
   ScreenTitle,
   SyncNotices,
+  VirtualList,
 } from '../../components';
 import { formatLocalDate } from '../../domain';
 import { useQueuedWrite } from '../../hooks/useQueuedWrite';
@@ -91,11 +91,10 @@ export function InboxScreen() {
         </ScreenHeader>
       }
     >
-      <FlashList
+      <VirtualList
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.inboxItem.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         refreshControl={refreshControl}
         contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,6 +9,7 @@ import {
   SearchField,
   Sheet,
   Skeleton,
+  VirtualList,
 } from '../../../components';
 import { fitsChildAge, searchActivities } from '../../../domain';
 import {
@@ -122,15 +122,12 @@ export function ActivitySheet({
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         renderItem={renderRow}
         keyExtractor={row => row.id}
         getItemType={row => (row.heading ? 'heading' : 'activity')}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <View style={styles.section}>

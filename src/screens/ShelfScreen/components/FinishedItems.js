@@ -8,12 +8,14 @@ import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { ShelfRow } from './ShelfRow';
 
+// These rows are not virtualized, so the first page fills about one screen.
+const FIRST_PAGE_SIZE = 10;
 const PAGE_SIZE = 20;
 
 export function FinishedItems({ child }) {
   const items = useSelector(state => selectFinishedShelfItems(state, child.id));
   const { addActivity } = useShelfActions(child.id);
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
 
   if (items.length === 0) {
     return (

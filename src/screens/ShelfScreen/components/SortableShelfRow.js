@@ -1,50 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
-import { AppText, Icon, IconButton, Touchable } from '../../../components';
-import { useShelfActions } from '../../../hooks/useShelfActions';
-import { radii, spacing, useTheme } from '../../../theme';
+import { IconButton } from '../../../components';
 import { strings } from '../../../translations';
 import { ShelfRow } from './ShelfRow';
-
-function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
-  return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      style={[styles.action, { backgroundColor }]}
-    >
-      <Icon name={icon} color={color} />
-      <AppText variant="label" color={color} maxFontSizeMultiplier={1.4}>
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
+import { SwipeActions } from './SwipeActions';
 
 /** Holding the handle drags the row; tapping it opens a menu with the same actions as the gestures. */
 export function SortableShelfRow({ item, onOpenMenu }) {
-  const { colors } = useTheme();
-  const { finishActivity, removeActivity } = useShelfActions(item.childId);
-
-  const renderActions = () => (
-    <View aria-hidden style={styles.actions}>
-      <SwipeAction
-        label={strings.shelf.finish}
-        icon="checkmark"
-        color="success"
-        backgroundColor={colors.successTint}
-        onPress={() => finishActivity(item.activity)}
-      />
-      <SwipeAction
-        label={strings.shelf.remove}
-        icon="close"
-        color="danger"
-        backgroundColor={colors.dangerTint}
-        onPress={() => removeActivity(item.activity)}
-      />
-    </View>
-  );
+  const [hasSwiped, setHasSwiped] = useState(false);
+  // A new function would make Swipeable replace its gesture during the swipe.
+  const recordSwipe = useCallback(() => setHasSwiped(true), []);
 
   const handle = (
     <Sortable.Handle>
@@ -61,7 +28,10 @@ export function SortableShelfRow({ item, onOpenMenu }) {
   return (
     <Swipeable
       testID={`shelf-row-${item.activityId}`}
-      renderRightActions={renderActions}
+      renderRightActions={() => (
+        <SwipeActions item={item} hasSwiped={hasSwiped} />
+      )}
+      onSwipeableOpenStartDrag={recordSwipe}
       overshootRight={false}
       containerStyle={styles.container}
     >
@@ -73,13 +43,4 @@ export function SortableShelfRow({ item, onOpenMenu }) {
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },
   handle: { width: 48, height: 88 },
-  actions: { flexDirection: 'row', gap: 6, paddingLeft: 6 },
-  action: {
-    minWidth: 74,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 2,
-    paddingHorizontal: spacing.sm,
-    borderRadius: radii.card,
-  },
 });

@@ -1,0 +1,72 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Icon, Touchable } from '../../../components';
+import { useShelfActions } from '../../../hooks/useShelfActions';
+import { radii, useTheme } from '../../../theme';
+import { strings } from '../../../translations';
+
+const WIDTH = 160;
+const MAX_FONT_SCALE = 1.4;
+
+function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.action, { backgroundColor }]}
+    >
+      <Icon name={icon} color={color} />
+      <AppText
+        variant="label"
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/**
+ * The buttons behind a shelf row, which mount once `hasSwiped` is true. Their frame has a
+ * fixed width, because Swipeable measures it before it reports the swipe.
+ */
+export function SwipeActions({ item, hasSwiped }) {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { finishActivity, removeActivity } = useShelfActions(item.childId);
+  const width = WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+
+  return (
+    <View aria-hidden style={[styles.actions, { width }]}>
+      {hasSwiped && (
+        <>
+          <SwipeAction
+            label={strings.shelf.finish}
+            icon="checkmark"
+            color="success"
+            backgroundColor={colors.successTint}
+            onPress={() => finishActivity(item.activity)}
+          />
+          <SwipeAction
+            label={strings.shelf.remove}
+            icon="close"
+            color="danger"
+            backgroundColor={colors.dangerTint}
+            onPress={() => removeActivity(item.activity)}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { minWidth: WIDTH, flexDirection: 'row', gap: 6, paddingLeft: 6 },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: radii.card,
+  },
+});
