@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createNewLogin, SAMPLE_LOGINS } from '../fakes/testLogins';
 
 /**
@@ -8,6 +9,7 @@ export const controls = {
   apiUrl: 'http://127.0.0.1:8000',
   /** A key of SAMPLE_LOGINS, 'new', or a login object. */
   login: 'owner',
+  keyValueStorage: AsyncStorage,
   signInResult: 'succeeds',
   photoAccess: 'granted',
   notificationAccess: 'granted',

@@ -12,9 +12,9 @@ function createRequester(sessionToken) {
 
 const requestAnonymously = createRequester();
 
-/** Creates a user with no family, and returns `{ login, user, request }`. */
-async function createAccount(displayName) {
-  const login = { provider: 'google', subject: randomUUID(), displayName };
+/** Signs in `subject`, by default a new user with no family, and returns `{ login, user, request }`. */
+async function createAccount(displayName, subject = randomUUID()) {
+  const login = { provider: 'google', subject, displayName };
   const identity = await requestAnonymously(
     'POST',
     '/dev/identity-token',
