@@ -27,8 +27,11 @@ const WEEK_STARTS = ['2026-11-02', '2026-11-09'];
 let deployment;
 const phones = [];
 
+const sumOverPhones = getCount =>
+  phones.reduce((total, phone) => total + getCount(phone), 0);
+
 const countAcknowledgedWrites = () =>
-  phones.reduce((total, phone) => total + phone.acknowledgedKeys.size, 0);
+  sumOverPhones(phone => phone.acknowledgedKeys.size);
 
 async function addFamily() {
   const pair = [await createPhone(deployment), await createPhone(deployment)];
@@ -87,7 +90,8 @@ function printSummary(faultCount, durationMs) {
     photoCount: phones.flatMap(listExpectedPhotos).length,
     faultCount,
     failureCounts,
-    replayCount: phones.reduce((total, phone) => total + phone.replayCount, 0),
+    failedUploadCount: sumOverPhones(phone => phone.failedUploadCount),
+    replayCount: sumOverPhones(phone => phone.replayCount),
   });
 }
 

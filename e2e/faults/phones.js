@@ -60,6 +60,7 @@ async function createPhone({ apis }) {
     sessionTokens: new Set(),
     /** The status of each failed request, or 'no response'. */
     failures: [],
+    failedUploadCount: 0,
     replayCount: 0,
   };
   let requestCount = 0;
@@ -84,6 +85,7 @@ async function createPhone({ apis }) {
       return response;
     } catch (error) {
       phone.failures.push(error.response?.status ?? 'no response');
+      phone.failedUploadCount += config.onUploadProgress ? 1 : 0;
       throw error;
     }
   }

@@ -69,13 +69,14 @@ async function retryFailedUploads({ client }) {
   }
 }
 
-const selectUnsentWriteCount = appState =>
+const selectUnconfirmedWriteCount = appState =>
   state
     .selectOperations(appState)
-    .filter(({ type, status }) => type !== 'uploadPhoto' && status === 'queued')
-    .length;
+    .filter(
+      ({ type, status }) => type !== 'uploadPhoto' && status !== 'rejected',
+    ).length;
 
-/** Writes in batches until `shouldStop()`. Each batch waits for the previous one to be sent. */
+/** Writes in batches until `shouldStop()`. Each batch is sent and pulled before the next. */
 async function runWriter(phone, seed, shouldStop) {
   for (let batchIndex = 0; !shouldStop(); batchIndex += 1) {
     const steps = fc.sample(stepArbitrary, {
@@ -88,7 +89,7 @@ async function runWriter(phone, seed, shouldStop) {
       await runAction(phone, { id: randomUUID(), text, index });
     }
     await expect
-      .poll(() => phone.client.select(selectUnsentWriteCount), {
+      .poll(() => phone.client.select(selectUnconfirmedWriteCount), {
         intervals: [50],
       })
       .toBe(0);

@@ -65,6 +65,16 @@ describe('uploading', () => {
     expect(getPhotoState(runtime)).toBe('uploaded');
   });
 
+  it('does not wait for the end of a long pull', async () => {
+    const runtime = await createTestRuntime();
+    runtime.server.respond('GET /sync', async ({ query }) => {
+      await new Promise(resolve => setTimeout(resolve, 10000));
+      return { changes: [], cursor: query.cursor, hasMore: true };
+    });
+    await saveNoteWithPhoto(runtime);
+    expect(getPhotoState(runtime)).toBe('uploaded');
+  });
+
   it('reports progress', async () => {
     const runtime = await createTestRuntime();
     stallUploads(runtime.server);

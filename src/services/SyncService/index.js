@@ -21,6 +21,8 @@ function createWorkers(services, replica, onFirstResult) {
 
   function handlePageStored() {
     onFirstResult();
+    // After every page, because a long history or steady writing keeps a cycle from ending.
+    photoLoop.requestRun();
     if (selectIsCatalogStale(store.getState())) {
       contentLoop.requestRun();
     }
@@ -34,7 +36,6 @@ function createWorkers(services, replica, onFirstResult) {
         onPageStored: handlePageStored,
       });
       store.dispatch(updateDevice({ now: getNow() }));
-      photoLoop.requestRun();
     } catch (error) {
       store.dispatch(
         updateSyncStatus({ errorCode: error.code ?? 'server_error' }),
