@@ -10,8 +10,10 @@ const END_SNAP_POINT_COUNT = 6;
 const MIN_DIRECTION_COSINE = 0.7;
 /** Pointer travel allowed per unit of progress. The remainder is excess travel. */
 const TRAVEL_PER_PROGRESS = 2;
-/** A touch with more excess travel is scribbling and draws nothing until it lifts. */
+/** A touch with more excess travel has left the line, and draws nothing until it lifts. */
 const MAX_EXCESS_TRAVEL = 230;
+/** A touch with more excess travel is a scribble, and loses what it drew of the current stroke. */
+const SCRIBBLE_EXCESS_TRAVEL = 2 * MAX_EXCESS_TRAVEL;
 
 /** `pointIndex` is the last drawn point of the stroke at `strokeIndex`. */
 export const INITIAL_TRACE = { strokeIndex: 0, pointIndex: 0, touch: null };
@@ -78,7 +80,7 @@ export function finishStroke(state) {
   return {
     strokeIndex: state.strokeIndex + 1,
     pointIndex: 0,
-    touch: state.touch && { ...state.touch, index: 0 },
+    touch: state.touch && { ...state.touch, index: 0, initialPointIndex: 0 },
   };
 }
 
@@ -94,7 +96,15 @@ export function startTouch(strokes, state, point) {
   const index = findEntryIndex(strokes, state, point);
   return index < 0
     ? state
-    : { ...state, touch: { index, point, excessTravel: 0 } };
+    : {
+        ...state,
+        touch: {
+          index,
+          point,
+          excessTravel: 0,
+          initialPointIndex: state.pointIndex,
+        },
+      };
 }
 
 function stepTouch(strokes, state, point) {
@@ -112,14 +122,20 @@ function stepTouch(strokes, state, point) {
       (stroke[index].y - stroke[index - 1].y) * (point.y - touch.point.y);
     return dotProduct > MIN_DIRECTION_COSINE * POINT_SPACING * travel;
   };
-  const index = findNearestIndex(stroke, touch.index, point, isAlongMovement);
+  const index =
+    touch.excessTravel > MAX_EXCESS_TRAVEL
+      ? touch.index
+      : findNearestIndex(stroke, touch.index, point, isAlongMovement);
   const allowedTravel =
     (index - touch.index) * POINT_SPACING * TRAVEL_PER_PROGRESS;
   const excessTravel = Math.max(0, touch.excessTravel + travel - allowedTravel);
-  if (excessTravel > MAX_EXCESS_TRAVEL) {
-    return { ...state, touch: null };
+  if (excessTravel > SCRIBBLE_EXCESS_TRAVEL) {
+    return { ...state, pointIndex: touch.initialPointIndex, touch: null };
   }
-  const movedState = { ...state, touch: { index, point, excessTravel } };
+  const movedState = {
+    ...state,
+    touch: { ...touch, index, point, excessTravel },
+  };
   return index > touch.index
     ? drawToIndex(strokes, movedState, index)
     : movedState;
