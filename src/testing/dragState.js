@@ -27,6 +27,8 @@ export function createMoveRunner(rules, exerciseId) {
         ({ piece }) => piece.id === pieceId,
       );
     return {
+      part,
+      state,
       isComplete: rules.isComplete(part, state),
       getPose: pieceId => findView(pieceId).pose,
       getTargetId: pieceId => findView(pieceId).target?.id,

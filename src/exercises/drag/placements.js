@@ -125,6 +125,10 @@ export function getCellPose(part, state, piece, target) {
   return target.cells[state.placements[piece.id].index];
 }
 
+export function isSupplyEmpty(part, state) {
+  return part.pieces.every(({ id }) => id in state.placements);
+}
+
 /** Returns whether every target holds a piece with the target's `value`. */
 export function areTargetsMatched(part, state) {
   return part.targets.every(

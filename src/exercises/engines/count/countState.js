@@ -1,15 +1,16 @@
 import {
   addPlacement,
-  findTarget,
   fillEmptyCell,
+  findTarget,
   getPlacedPieces,
+  isSupplyEmpty,
   removePlacements,
 } from '../../drag/placements';
 
 /*
  * The pieces are identical, and there are exactly as many as the targets,
  * `{ count, cells, numeral }`, expect. A target has more cells than its `count`,
- * so a miscount shows only in the supply.
+ * so it accepts a miscount, which shows once the supply is empty.
  */
 
 /** Also closes the gap that `piece` leaves. */
@@ -33,13 +34,33 @@ export function placePiece(part, state, piece, target) {
   return fillEmptyCell(part, nextState, piece, target);
 }
 
-/** With `part.isPaired`, a last piece without a partner is centered below the pairs. */
+/** Counts the pieces on `target` and, once the supply is empty, the pieces that it lacks. */
+function getShownCellCount(part, state, target) {
+  const placedCount = getPlacedPieces(part, state, target).length;
+  return isSupplyEmpty(part, state)
+    ? Math.max(placedCount, target.count)
+    : placedCount;
+}
+
+/** With `part.isPaired`, an unpaired last cell is centered below the pairs. */
+function getShownCells(part, state, target) {
+  const cells = target.cells.slice(0, getShownCellCount(part, state, target));
+  return part.isPaired && cells.length % 2 === 1
+    ? [...cells.slice(0, -1), { ...cells.at(-1), x: target.area.x }]
+    : cells;
+}
+
 export function getPlacedPose(part, state, piece, target) {
-  const { index } = state.placements[piece.id];
-  const isLast = index === getPlacedPieces(part, state, target).length - 1;
-  return part.isPaired && isLast && index % 2 === 0
-    ? { ...target.cells[index], x: target.area.x }
-    : target.cells[index];
+  return getShownCells(part, state, target)[state.placements[piece.id].index];
+}
+
+/** Returns the pose of each piece that a target lacks once the supply is empty. */
+export function getMissingPoses(part, state) {
+  return part.targets.flatMap(target =>
+    getShownCells(part, state, target).slice(
+      getPlacedPieces(part, state, target).length,
+    ),
+  );
 }
 
 export function isComplete(part, state) {

@@ -11,6 +11,20 @@ test('an empty supply is incomplete after a miscount', () => {
   expect(moveSpindles(...MISCOUNTED_MOVES).isComplete).toBe(false);
 });
 
+test('a miscount that empties the supply shows where a piece is missing', () => {
+  const { part, state } = moveSpindles(...MISCOUNTED_MOVES);
+
+  expect(countState.getMissingPoses(part, state)).toEqual([
+    moveSpindles('spindle-0 > 1').getPose('spindle-0'),
+  ]);
+});
+
+test('no missing piece is shown while the supply holds one', () => {
+  const { part, state } = moveSpindles(...MISCOUNTED_MOVES.slice(1));
+
+  expect(countState.getMissingPoses(part, state)).toEqual([]);
+});
+
 test('moving a piece between targets corrects a miscount', () => {
   expect(moveSpindles(...MISCOUNTED_MOVES, 'spindle-0 > 1').isComplete).toBe(
     true,

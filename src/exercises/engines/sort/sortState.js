@@ -3,6 +3,7 @@ import {
   findTarget,
   getCellPose,
   getPlacedPieces,
+  isSupplyEmpty,
   swapPieces,
 } from '../../drag/placements';
 
@@ -21,10 +22,9 @@ export function placePiece(part, state, piece, target) {
 
 /** Pieces with a `backDrawing` turn over while the supply is empty. */
 export function getPlacedPose(part, state, piece, target) {
-  const isSupplyEmpty = part.pieces.every(({ id }) => id in state.placements);
   return {
     ...getCellPose(part, state, piece, target),
-    isFlipped: isSupplyEmpty && piece.backDrawing !== undefined,
+    isFlipped: isSupplyEmpty(part, state) && piece.backDrawing !== undefined,
   };
 }
 
