@@ -17,7 +17,8 @@ import {
 
 const OUTSIDE_POINT = { x: -200, y: 900 };
 const RESTING_POINTER_ID = 1;
-const SETTLE_DURATION_MS = 4000;
+const SETTLE_DURATION_MS = 1200;
+const ROW_PLAYBACK_MS = 3000;
 
 function expectDrawnAt(pieceId, expectedCenter) {
   const piece = screen.getByTestId(`piece-${pieceId}`, {
@@ -183,7 +184,7 @@ describe('pieces with a sound', () => {
     const { playedSounds } = renderEngine('order-bell-pitches');
 
     await playMoves([5, 5], [1, 1], [3, 2], [2, 3], [4, 4]);
-    await advanceTime(SETTLE_DURATION_MS);
+    await advanceTime(ROW_PLAYBACK_MS);
 
     expect(playedSounds.slice(-5)).toEqual([
       'bell_c5',

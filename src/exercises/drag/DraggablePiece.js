@@ -8,7 +8,6 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, { G, Rect } from 'react-native-svg';
 import { useStageScale } from '../stage';
 import {
   getLayerBounds,

@@ -1,5 +1,5 @@
 /** Distance in stage units below which a pointer counts as tapping or resting. */
-export const TOUCH_SLOP = 12;
+const TOUCH_SLOP = 12;
 
 /** `origins` holds the down position of each pointer that landed on a target. */
 export const INITIAL_TRACKING = {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Rect } from 'react-native-svg';
 import { Stroke } from '../../../illustrations/primitives';
 import { palette, useTheme } from '../../../theme';
 import { strings } from '../../../translations';

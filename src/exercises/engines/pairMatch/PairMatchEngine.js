@@ -10,11 +10,11 @@ export function PairMatchEngine({ part, onComplete }) {
   return (
     <DragSurface board={board}>
       {part.targets.map(target => {
-        const [partner] = getPlacedPieces(part, board.state, target);
+        const [placedPiece] = getPlacedPieces(part, board.state, target);
         return (
           <Positioned key={target.id} {...target.pose}>
-            {partner?.backdrop}
-            {!partner && !part.hidesEmptySlots && (
+            {placedPiece?.backdrop}
+            {!placedPiece && !part.hidesEmptySlots && (
               <EmptySlot area={{ width, height }} />
             )}
           </Positioned>

@@ -11,14 +11,15 @@ jest.useFakeTimers();
 
 const PITCHER = { x: 90, y: 320 };
 const FUNNEL = { x: 220, y: 180 };
-const FULL_POUR_MS = 2500;
+const PARTIAL_POUR_MS = 450;
+const FULL_POUR_MS = 1100;
 
 /** Raises the flow rate, which keeps the number of simulated frames low. */
 function renderFastPour() {
   const { id, parts } = loadExercise('pour-rice-through-funnel');
-  const funnel = { capacity: 1, drainRate: 1 };
+  const funnel = { capacity: 1, drainRate: 2.5 };
   return renderEngine(id, {
-    setup: { ...parts[0].setup, gentleRate: 1, funnel },
+    setup: { ...parts[0].setup, gentleRate: 2.5, funnel },
   });
 }
 
@@ -50,7 +51,7 @@ test('tapping the pitcher and then the funnel pours to the end', async () => {
 test('an interrupted gesture stops the flow', async () => {
   const { onComplete } = renderFastPour();
   await holdPitcherOverFunnel();
-  await advanceTime(700);
+  await advanceTime(PARTIAL_POUR_MS);
 
   await touchCancel(FUNNEL);
   await advanceTime(FULL_POUR_MS);

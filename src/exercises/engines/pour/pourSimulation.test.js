@@ -45,6 +45,12 @@ test('passing over a glass pours nothing', () => {
   ).toBe(1);
 });
 
+test('holding the pitcher away from every glass pours nothing', () => {
+  const heldState = holdPitcher(createPourState(water), { x: 20, y: 300 });
+
+  expect(simulateSeconds(water, heldState, 2).pitcherVolume).toBe(1);
+});
+
 test('the poured volume does not depend on the frame rate', () => {
   const [slowState, fastState] = [20, 120].map(frameRate =>
     simulateSeconds(water, holdOverVessel(water, 1), 2, frameRate),
