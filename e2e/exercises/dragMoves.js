@@ -1,34 +1,58 @@
-function getLoosePiece(page, value) {
-  return page.getByTestId(`loose-${value}`).first();
+const { tapButton } = require('../support/fixtures');
+const { createTouch } = require('../support/touch');
+
+/**
+ * Runs in the page. Returns the center of each loose piece and target by test id,
+ * or null until exactly `placedCount` pieces are placed.
+ */
+function readCenters(placedCount) {
+  const stage = document.querySelector('[data-testid="stage"]');
+  const findByPrefix = prefix => [
+    ...stage.querySelectorAll(`[data-testid^="${prefix}"]`),
+  ];
+  if (findByPrefix('placed-').length !== placedCount) {
+    return null;
+  }
+  return Object.fromEntries(
+    ['loose-', 'target-'].flatMap(findByPrefix).map(element => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return [element.dataset.testid, { x: x + width / 2, y: y + height / 2 }];
+    }),
+  );
 }
 
-function getTarget(page, targetId) {
-  return page.getByTestId(`target-${targetId}`);
+async function waitForCenters(page, placedCount) {
+  const centersHandle = await page.waitForFunction(readCenters, placedCount);
+  return centersHandle.jsonValue();
 }
 
 /** Drags each of `moves` in order, except that a deck decides the order by its top card. */
 async function playMoves(page, touch, moves) {
   const remainingMoves = [...moves];
-  await page
-    .getByTestId(/^loose-/)
-    .first()
-    .waitFor();
   while (remainingMoves.length > 0) {
-    const looseIds = await page
-      .getByTestId(/^loose-/)
-      .evaluateAll(elements => elements.map(element => element.dataset.testid));
-    const index = remainingMoves.findIndex(([value]) =>
-      looseIds.includes(`loose-${value}`),
+    const centers = await waitForCenters(
+      page,
+      moves.length - remainingMoves.length,
+    );
+    const index = remainingMoves.findIndex(
+      ([value]) => centers[`loose-${value}`],
     );
     const [[value, targetId]] = remainingMoves.splice(index, 1);
-    await touch.press(getLoosePiece(page, value));
-    await touch.move(getTarget(page, targetId));
-    await touch.release();
-    await page
-      .getByTestId(/^placed-/)
-      .nth(moves.length - remainingMoves.length - 1)
-      .waitFor();
+    await touch.press(centers[`loose-${value}`]);
+    await touch.move(centers[`target-${targetId}`]);
+    // Only the last move is followed by a tap on a button.
+    await (remainingMoves.length > 0 ? touch.release() : touch.releaseAtRest());
   }
 }
 
-module.exports = { getLoosePiece, getTarget, playMoves };
+async function playDragParts(page, movesByPart) {
+  const touch = await createTouch(page);
+  for (const [partIndex, moves] of movesByPart.entries()) {
+    if (partIndex > 0) {
+      await tapButton(page.getByTestId('part-end'), 'Next');
+    }
+    await playMoves(page, touch, moves);
+  }
+}
+
+module.exports = { playDragParts };

@@ -6,8 +6,8 @@ const fillInOrder = (...values) =>
 const repeatMove = (move, count) => Array(count).fill(move);
 const sortValues = (values, count) =>
   values.flatMap(value => repeatMove([value, value], count));
-const countOut = (value, numbers, givenCount = 0) =>
-  numbers.flatMap(number => repeatMove([value, number], number - givenCount));
+const fillCounts = (value, numbers, fixedCount = 0) =>
+  numbers.flatMap(number => repeatMove([value, number], number - fixedCount));
 
 /** The moves that complete each part, by exercise id. */
 const dragSolutions = {
@@ -31,17 +31,17 @@ const dragSolutions = {
     moveAllTo('stack', [8, 9, 10]),
   ],
   'fill-spindle-box': [
-    countOut('spindle', [1, 2, 3, 4]),
-    countOut('spindle', [5, 6, 7, 8, 9]),
+    fillCounts('spindle', [1, 2, 3, 4]),
+    fillCounts('spindle', [5, 6, 7, 8, 9]),
   ],
   'lay-out-counters': [
-    countOut('counter', [1, 2, 3, 4]),
-    countOut('counter', [5, 6, 7]),
-    countOut('counter', [8, 9, 10]),
+    fillCounts('counter', [1, 2, 3, 4]),
+    fillCounts('counter', [5, 6, 7]),
+    fillCounts('counter', [8, 9, 10]),
   ],
   'build-teen-numbers': [
-    countOut('bead', [11, 13, 15], 10),
-    countOut('bead', [12, 16, 19], 10),
+    fillCounts('bead', [11, 13, 15], 10),
+    fillCounts('bead', [12, 16, 19], 10),
   ],
   'sort-golden-beads': [sortValues([1, 10, 100], 3)],
   'match-color-tablets': [

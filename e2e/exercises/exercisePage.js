@@ -6,16 +6,32 @@ const { createTouch } = require('../support/touch');
 const getPlayer = page => page.getByTestId('exercise-player');
 
 const getExitButton = page =>
-  page.getByRole('button', { name: 'Hold to leave' });
+  getPlayer(page).getByRole('button', { name: 'Hold to leave' });
 
-/** Filters the grid first, because it renders only the tiles near the viewport. */
 async function openExercise(page, title) {
   const { kind } = exerciseSummaries.find(
     ({ id }) => strings.exercises.byId[id].title === title,
   );
-  await openTab(page, 'Exercises');
-  await page.getByRole('radio', { name: strings.exercises.kinds[kind] }).tap();
-  await page.getByRole('button', { name: title }).tap();
+  const kindLabel = strings.exercises.kinds[kind];
+  const kindChip = page.getByRole('radio', { name: kindLabel });
+  const tile = page.getByRole('button', { name: title });
+  const lastMountedTile = page
+    .getByRole('button', { name: `, ${kindLabel}` })
+    .last();
+
+  if (!(await tile.isVisible())) {
+    await openTab(page, 'Exercises');
+    await kindChip.tap();
+    await expect(kindChip).toBeChecked();
+    // The grid mounts only the tiles near the viewport.
+    await expect(async () => {
+      if (!(await tile.isVisible())) {
+        await lastMountedTile.scrollIntoViewIfNeeded();
+      }
+      expect(await tile.isVisible()).toBe(true);
+    }).toPass();
+  }
+  await tile.tap();
   await expect(page.getByTestId('stage')).toBeVisible();
 }
 
@@ -26,16 +42,14 @@ async function leaveExercise(page) {
   await touch.release();
 }
 
-/** Returns an array that receives the name of each sound that the page plays from now on. */
+/** Returns `getSoundNames()`, which resolves to the sounds that the page has played since this call. */
 async function recordSounds(page) {
-  const soundNames = [];
-  await page.exposeFunction('recordSound', name => soundNames.push(name));
-  await page.evaluate(() =>
-    window.addEventListener('soundplay', event =>
-      window.recordSound(event.detail),
-    ),
-  );
-  return soundNames;
+  const namesHandle = await page.evaluateHandle(() => {
+    const names = [];
+    window.addEventListener('soundplay', event => names.push(event.detail));
+    return names;
+  });
+  return () => namesHandle.jsonValue();
 }
 
 module.exports = {

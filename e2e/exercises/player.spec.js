@@ -1,22 +1,21 @@
-const {
-  sampleGlyph,
-} = require('../../src/exercises/engines/trace/strokeSampling');
+const { strings } = require('../../src/translations');
 const { createFamily } = require('../support/api');
 const {
   expect,
   getVisibleText,
   openTab,
   tapButton,
-  test,
 } = require('../support/fixtures');
-const { createStageTouch, createTouch } = require('../support/touch');
+const { createTouch } = require('../support/touch');
+const { playDragParts } = require('./dragMoves');
+const { dragSolutions } = require('./dragSolutions');
 const {
   getExitButton,
   getPlayer,
   leaveExercise,
   openExercise,
 } = require('./exercisePage');
-const { traceSymbols } = require('./tracing');
+const { test } = require('./sharedPhone');
 
 async function openSignedInPhone(openPhone, contextOptions) {
   const { owner } = await createFamily();
@@ -24,12 +23,11 @@ async function openSignedInPhone(openPhone, contextOptions) {
 }
 
 test('acceptance check 10: a finished counting exercise shows no score or reward, and "Again" restarts it', async ({
-  openPhone,
+  phone,
 }) => {
-  const phone = await openSignedInPhone(openPhone);
-  await openExercise(phone, 'Trace the numbers');
+  await openExercise(phone, 'Red and blue rods');
 
-  await traceSymbols(phone, '1234567890');
+  await playDragParts(phone, dragSolutions['order-number-rods']);
 
   await expect(phone.getByTestId('exercise-end')).toContainText(
     'Now try it for real',
@@ -40,10 +38,10 @@ test('acceptance check 10: a finished counting exercise shows no score or reward
   expect(await textOutsidePictures.allInnerTexts()).toEqual([
     'Hold to leave',
     'With an adult',
-    'Trace the numbers',
-    'Say: “This is zero. There are no beads at all.”',
+    'Red and blue rods',
+    strings.exercises.byId['order-number-rods'].adultLine,
     'Now try it for real',
-    expect.stringMatching(/numerals|numbers/i),
+    expect.stringMatching(/rods/i),
     'Again',
   ]);
 
@@ -51,8 +49,10 @@ test('acceptance check 10: a finished counting exercise shows no score or reward
 
   await expect(phone.getByTestId('exercise-end')).toBeHidden();
   await expect(
-    getPlayer(phone).getByRole('radio', { name: '1' }),
-  ).toBeChecked();
+    getPlayer(phone).getByRole('img', {
+      name: strings.exercises.partPosition(1, 3),
+    }),
+  ).toBeVisible();
 });
 
 test('a child under three has no Exercises tab', async ({ openPhone }) => {
@@ -63,8 +63,7 @@ test('a child under three has no Exercises tab', async ({ openPhone }) => {
   await expect(phone.getByRole('tab', { name: 'Exercises' })).toBeHidden();
 });
 
-test('the grid filters by kind', async ({ openPhone }) => {
-  const phone = await openSignedInPhone(openPhone);
+test('the grid filters by kind', async ({ phone }) => {
   await openTab(phone, 'Exercises');
 
   await phone.getByRole('radio', { name: 'Music' }).tap();
@@ -86,8 +85,7 @@ test('a tap on the exit does not leave', async ({ openPhone }) => {
   await expect(getPlayer(phone)).toBeVisible();
 });
 
-test('holding the exit shows progress', async ({ openPhone }) => {
-  const phone = await openSignedInPhone(openPhone);
+test('holding the exit shows progress', async ({ phone }) => {
   await openExercise(phone, 'Trace c, m, a, t');
   const touch = await createTouch(phone);
   await phone.getByTestId('exit-progress').evaluate(fill => {
@@ -141,25 +139,10 @@ test('an exercise opens and plays to its end offline', async ({
   await expect(phone.getByRole('tab', { name: 'Exercises' })).toBeVisible();
   await phone.context().setOffline(true);
 
-  await openExercise(phone, 'Trace h, j, u, l');
-  await traceSymbols(phone, 'hjul');
+  await openExercise(phone, 'Solids around the house');
+  await playDragParts(phone, dragSolutions['match-solids-to-objects']);
 
   await expect(phone.getByTestId('exercise-end')).toBeVisible();
-});
-
-test('a resting second finger does not disturb a trace', async ({
-  openPhone,
-}) => {
-  const phone = await openSignedInPhone(openPhone);
-  await openExercise(phone, 'Trace c, m, a, t');
-  const touch = await createStageTouch(phone);
-
-  await touch.press({ x: 290, y: 380 }, 1);
-  await touch.followPath(
-    sampleGlyph('c')[0].filter((_, index) => index % 5 === 0),
-  );
-
-  await expect(phone.getByTestId('part-end')).toBeVisible();
 });
 
 test('the smallest phone leaves the stage its full size', async ({

@@ -1,6 +1,7 @@
 const {
   sampleGlyph,
 } = require('../../src/exercises/engines/trace/strokeSampling');
+const { tapButton } = require('../support/fixtures');
 const { createStageTouch } = require('../support/touch');
 
 /** Each touch event takes a frame, so a stroke is sent at a fast finger's spacing. */
@@ -8,15 +9,12 @@ const POINTS_PER_EVENT = 10;
 
 /** Traces each part's strokes, and continues only once the part has completed. */
 async function traceParts(page, strokesByPart) {
+  const touch = await createStageTouch(page);
   for (const [partIndex, strokes] of strokesByPart.entries()) {
     if (partIndex > 0) {
-      await page
-        .getByTestId('part-end')
-        .getByRole('button', { name: 'Next' })
-        .tap();
+      await tapButton(page.getByTestId('part-end'), 'Next');
       await page.getByTestId('part-end').waitFor({ state: 'detached' });
     }
-    const touch = await createStageTouch(page);
     for (const stroke of strokes) {
       await touch.followPath([
         ...stroke.filter((_, index) => index % POINTS_PER_EVENT === 0),

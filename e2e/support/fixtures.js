@@ -9,6 +9,23 @@ const openTab = (page, name) => page.getByRole('tab', { name }).tap();
 const getVisibleText = (page, text) =>
   page.getByText(text).filter({ visible: true });
 
+/** Opens the app in `context` and signs `account` in, if there is one. */
+async function launchApp(context, account) {
+  await context.addInitScript(
+    controls => {
+      window.previewControls = controls;
+    },
+    { apiUrl: process.env.API_URL, login: account?.login ?? 'new' },
+  );
+  const page = await context.newPage();
+  await page.goto('/phone');
+  if (account) {
+    await tapButton(page, 'Continue with Google');
+    await expect(page.getByText('Continue with Google')).toBeHidden();
+  }
+  return page;
+}
+
 const test = baseTest.extend({
   /**
    * `openPhone(account, contextOptions)` opens the app in a browser context of its own and
@@ -22,19 +39,7 @@ const test = baseTest.extend({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', webError => pageErrors.push(webError.error()));
-      await context.addInitScript(
-        controls => {
-          window.previewControls = controls;
-        },
-        { apiUrl: process.env.API_URL, login: account?.login ?? 'new' },
-      );
-      const page = await context.newPage();
-      await page.goto('/phone');
-      if (account) {
-        await tapButton(page, 'Continue with Google');
-        await expect(page.getByText('Continue with Google')).toBeHidden();
-      }
-      return page;
+      return launchApp(context, account);
     });
 
     await Promise.all(contexts.map(context => context.close()));
@@ -42,4 +47,11 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { expect, getVisibleText, openTab, tapButton, test };
+module.exports = {
+  expect,
+  getVisibleText,
+  launchApp,
+  openTab,
+  tapButton,
+  test,
+};

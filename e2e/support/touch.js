@@ -53,6 +53,11 @@ async function createTouch(page, toPagePoint = point => point) {
     });
   }
 
+  async function releaseAtRest(pointerId = 0) {
+    await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
+    await release(pointerId);
+  }
+
   /** Cancels every active pointer, as an incoming call does. */
   async function cancel() {
     activePoints.clear();
@@ -67,8 +72,7 @@ async function createTouch(page, toPagePoint = point => point) {
     for (const point of otherPoints) {
       await dispatchPoint('touchMove', point, pointerId);
     }
-    await page.waitForTimeout(REST_BEFORE_RELEASE_MS);
-    await release(pointerId);
+    await releaseAtRest(pointerId);
   }
 
   async function tap(target, pointerId = 0) {
@@ -87,13 +91,7 @@ async function createTouch(page, toPagePoint = point => point) {
     return dispatchPath(points.map(toPagePoint), pointerId);
   }
 
-  async function longPress(target, durationMs) {
-    await press(target);
-    await page.waitForTimeout(durationMs);
-    await release();
-  }
-
-  return { press, move, release, cancel, tap, drag, followPath, longPress };
+  return { press, move, release, releaseAtRest, cancel, tap, drag, followPath };
 }
 
 /** Like `createTouch`, with points in the open exercise's stage coordinates. */
