@@ -11,8 +11,10 @@ const MAX_VARIANT_SCALES = {
   instruction: 1.6,
 };
 
+export const MAX_FONT_SCALE = 2;
+
 /** Lowers the largest text scale for a part of the screen that does not scroll. */
-export const MaxFontScaleContext = createContext(2);
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 /**
  * @param {keyof typography} props.variant

@@ -2,9 +2,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useIsTablet } from '../hooks/useIsTablet';
 import { spacing } from '../theme';
 
-/** A row of chips that scrolls to the screen's edges from inside padded content. On a tablet it wraps. */
-export function ChipRow({ children }) {
-  if (useIsTablet()) {
+/** A row of chips that scrolls to the screen's edges from inside padded content. */
+export function ChipRow({ wrapsOnTablet = false, children }) {
+  if (useIsTablet() && wrapsOnTablet) {
     return <View style={styles.wrappingRow}>{children}</View>;
   }
   return (

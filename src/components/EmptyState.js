@@ -1,10 +1,14 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { SpotIllustration } from '../illustrations';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
-const MAX_ILLUSTRATION_SIZE = 240;
+const MIN_ILLUSTRATION_SIZE = 88;
+const MAX_ILLUSTRATION_SIZE = 228;
+// The bars, a title, the text and the button, which a small phone should show without scrolling.
+const RESERVED_HEIGHT = 470;
 
 /** An empty, error or locked state: a picture, what happened and the next step. */
 export function EmptyState({
@@ -16,15 +20,14 @@ export function EmptyState({
   children,
 }) {
   const { height, fontScale } = useWindowDimensions();
+  const isTablet = useIsTablet();
+  const illustrationSize = Math.min(
+    MAX_ILLUSTRATION_SIZE,
+    Math.max(MIN_ILLUSTRATION_SIZE, height / fontScale - RESERVED_HEIGHT),
+  );
   return (
-    <View style={styles.container}>
-      <SpotIllustration
-        name={illustration}
-        size={Math.min(
-          MAX_ILLUSTRATION_SIZE,
-          (height * 0.27) / Math.max(1, fontScale),
-        )}
-      />
+    <View style={[styles.container, isTablet && styles.tabletContainer]}>
+      <SpotIllustration name={illustration} size={illustrationSize} />
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
@@ -47,6 +50,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.lg,
   },
+  // Growing would push the content that follows to the far end of the screen.
+  tabletContainer: { flexGrow: 0, paddingVertical: 2 * spacing.xxl },
   message: { maxWidth: 320 },
   action: { minWidth: 220, marginTop: spacing.md },
 });

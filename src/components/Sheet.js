@@ -19,7 +19,7 @@ import {
   spacing,
 } from '../theme';
 import { strings } from '../translations';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE, MaxFontScaleContext } from './AppText';
 import { IconButton } from './IconButton';
 
 const MAX_DIALOG_HEIGHT = 720;
@@ -96,22 +96,25 @@ export function Sheet({ title, isScrollable = true, onClose, children }) {
               onPress={onClose}
             />
           </View>
-          {isScrollable ? (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: bottomInset + spacing.screen },
-              ]}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.fullHeight, { paddingBottom: bottomInset }]}>
-              {children}
-            </View>
-          )}
+          {/* A sheet that opens from a header or a footer would inherit their lower limit. */}
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            {isScrollable ? (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                contentContainerStyle={[
+                  styles.content,
+                  { paddingBottom: bottomInset + spacing.screen },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={[styles.fullHeight, { paddingBottom: bottomInset }]}>
+                {children}
+              </View>
+            )}
+          </MaxFontScaleContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </Modal>

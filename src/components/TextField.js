@@ -10,7 +10,7 @@ import { countCharacters } from '../domain';
 import { FormViewportContext } from '../hooks/useFormViewport';
 import { typography, useTheme } from '../theme';
 import { strings } from '../translations';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { Field, useFieldStyles } from './Field';
 
 const COUNTER_THRESHOLD = 0.8;
@@ -92,7 +92,7 @@ export function TextField({
         value={value}
         multiline={multiline}
         placeholderTextColor={colors.textMuted}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={[

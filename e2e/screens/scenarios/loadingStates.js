@@ -44,10 +44,11 @@ const loadingStates = {
       waitForText('On Mira’s shelf'),
     ],
     'Shelf-loading': [tap('Open shelf'), waitForSkeleton()],
-    'Guides-loading': [tap('Back'), tap('Guides')],
+    // A suspended request times out, so each restart issues a new one.
+    'Guides-loading': [restartApp(), tap('Guides'), waitForSkeleton()],
     'Inbox-loading': [tap('Back'), tap('Inbox')],
-    'Catalog-loading': [tapTab('Activities')],
-    'Journal-loading': [tapTab('Journal')],
+    'Catalog-loading': [restartApp(), tapTab('Activities'), waitForSkeleton()],
+    'Journal-loading': [tapTab('Journal'), waitForSkeleton()],
     'Guides-error': [
       rejectRequests('/catalog'),
       rejectRequests('/guides'),

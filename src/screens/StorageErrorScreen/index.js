@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EmptyState, Screen } from '../../components';
 import { retryLaunch } from '../../state';
@@ -6,7 +7,7 @@ import { strings } from '../../translations';
 export function StorageErrorScreen() {
   const dispatch = useDispatch();
   return (
-    <Screen>
+    <Screen contentStyle={styles.content}>
       <EmptyState
         illustration="error"
         {...strings.sync.storageError}
@@ -16,3 +17,7 @@ export function StorageErrorScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

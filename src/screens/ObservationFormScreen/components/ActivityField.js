@@ -47,7 +47,7 @@ export function ActivityField({ child, activity }) {
           />
         </Card>
       ) : (
-        <ChipRow>
+        <ChipRow wrapsOnTablet>
           <Chip
             role="button"
             icon="search-outline"

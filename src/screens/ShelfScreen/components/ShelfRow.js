@@ -61,7 +61,7 @@ export function ShelfRow({ item, trailing }) {
         <Touchable
           aria-label={`${activity.title}, ${details}`}
           onPress={() => openActivity(activity)}
-          style={[styles.row, styles.summary]}
+          style={[styles.row, styles.summary, trailing && styles.besideButton]}
         >
           {!isLargeText && (
             <Thumbnail scene={activity.illustration} area={activity.area} />
@@ -89,7 +89,8 @@ export function ShelfRow({ item, trailing }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, gap: spacing.md, padding: 10, paddingRight: spacing.xs },
+  summary: { flex: 1, gap: spacing.md, padding: 10 },
+  besideButton: { paddingRight: spacing.xs },
   text: { flex: 1, gap: 1 },
   warning: { margin: 10, marginTop: 0 },
 });
