@@ -29,7 +29,7 @@ async def base_url(settings):
 
 
 @pytest.fixture
-async def existing_ids(operation, family, member, ids_by_collection):
+async def accepted_values(operation, family, member, ids_by_collection):
     await family.grant_plus()
     return {
         "id": ids_by_collection.get(operation.path.split("/")[1]),
@@ -37,22 +37,25 @@ async def existing_ids(operation, family, member, ids_by_collection):
         "childId": family.child_id,
         "activityId": FREE_ACTIVITY_ID,
         "weekStart": "2024-03-04",
+        "date": "2024-03-05",
     }
 
 
-def address_existing_records(case, existing_ids):
-    """Replace generated ids, which end a request with 403 before it reaches a service."""
-    for name in existing_ids.keys() & (case.path_parameters or {}).keys():
-        case.path_parameters[name] = existing_ids[name]
+def substitute_accepted_values(case, accepted_values):
+    """Replace generated ids and dates, which are refused before a request writes anything."""
+    for name in accepted_values.keys() & (case.path_parameters or {}).keys():
+        case.path_parameters[name] = accepted_values[name]
     if isinstance(case.body, dict):
-        for name in (existing_ids.keys() & case.body.keys()) - {"id"}:
-            case.body[name] = existing_ids[name]
+        for name in (accepted_values.keys() & case.body.keys()) - {"id"}:
+            case.body[name] = accepted_values[name]
     # A repeated key would end the request as a replay.
     case.headers.pop("Idempotency-Key", None)
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-async def test_generated_request_causes_no_server_error(operation, base_url, owner, existing_ids):
+async def test_generated_request_causes_no_server_error(
+    operation, base_url, owner, accepted_values
+):
     @hypothesis.seed(SEED)
     @hypothesis.settings(
         max_examples=EXAMPLE_COUNT,
@@ -64,11 +67,11 @@ async def test_generated_request_causes_no_server_error(operation, base_url, own
         case=strategies.one_of(
             [operation.as_strategy(generation_mode=mode) for mode in GenerationMode]
         ),
-        keeps_generated_ids=strategies.booleans(),
+        keeps_generated_values=strategies.booleans(),
     )
-    def send_requests(case, keeps_generated_ids):
-        if not keeps_generated_ids:
-            address_existing_records(case, existing_ids)
+    def send_requests(case, keeps_generated_values):
+        if not keeps_generated_values:
+            substitute_accepted_values(case, accepted_values)
         case.call_and_validate(
             base_url=base_url,
             headers={"Authorization": f"Bearer {owner.session_token}"},
