@@ -98,12 +98,15 @@ for (const { name, buildSettings, resourcePaths, sourcePaths } of targets) {
     assert.deepEqual(entitlements['com.apple.security.application-groups'], [
       appInfo.AppGroupIdentifier,
     ]);
-    assert.equal(
-      readPlist(`ios/${name}/Info.plist`).AppGroupIdentifier,
-      appInfo.AppGroupIdentifier,
-    );
   });
 }
+
+test('the widget reads the app group that the app writes to', () => {
+  assert.equal(
+    readPlist(`ios/${widgetTarget.name}/Info.plist`).AppGroupIdentifier,
+    appInfo.AppGroupIdentifier,
+  );
+});
 
 test('the app bundles every font and sound', () => {
   const assetPaths = ['src/assets/fonts', 'src/assets/sounds'].flatMap(

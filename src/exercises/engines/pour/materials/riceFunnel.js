@@ -14,6 +14,9 @@ const FUNNEL_THROAT_Y = 230;
 const JAR_FLOOR_Y = 362;
 const JAR_FILL_HEIGHT = 88;
 const GRAIN_LENGTH = 3;
+const STREAM_HALF_WIDTH = 3.5;
+const FALL_CYCLES_PER_PITCHER = 16;
+const SPILLED_GRAINS_PER_PITCHER = 250;
 const RICE_COLOR = palette.wood.base;
 
 const JAR_PATH = `M${JAR_X - 26} 238v10q-20 6-20 24v84q0 8 8 8h76q8 0 8-8v-84q0-18-20-24v-10`;
@@ -41,7 +44,10 @@ function getFallingGrains(from, to, phase) {
   return Array.from({ length: grainCount }, (_, index) => {
     const progress = (index / grainCount + phase) % 1;
     return {
-      x: from.x + (to.x - from.x) * Math.sqrt(progress) + 3.5 * getNoise(index),
+      x:
+        from.x +
+        (to.x - from.x) * Math.sqrt(progress) +
+        STREAM_HALF_WIDTH * getNoise(index),
       y: from.y + (to.y - from.y) * progress,
     };
   });
@@ -59,7 +65,7 @@ function getLevels(setup, state) {
 function getMovingGrains(setup, state) {
   'worklet';
   const { jarY, funnelFraction } = getLevels(setup, state);
-  const phase = 16 * state.vesselVolumes[0];
+  const phase = FALL_CYCLES_PER_PITCHER * state.vesselVolumes[0];
   const isPouring = state.streamIndex >= 0;
   const throat = { x: JAR_X, y: FUNNEL_THROAT_Y };
   const grains = [];
@@ -103,7 +109,9 @@ function Contents({ setup, pour }) {
   });
   const restingGrainPath = useDerivedValue(() => {
     const { jarY } = getLevels(setup, pour.value);
-    const spilledCount = Math.round(250 * pour.value.spilledVolume);
+    const spilledCount = Math.round(
+      SPILLED_GRAINS_PER_PITCHER * pour.value.spilledVolume,
+    );
     return (
       createGrainPath(
         JAR_GRAINS.filter(grain => grain.y > jarY),

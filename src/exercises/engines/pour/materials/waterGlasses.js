@@ -1,4 +1,4 @@
-import { useDerivedValue } from 'react-native-reanimated';
+import { clamp, useDerivedValue } from 'react-native-reanimated';
 import { G, Path, Rect } from 'react-native-svg';
 import { SpriteGroup } from '../../../../illustrations';
 import { roundStroke, Stroke } from '../../../../illustrations/primitives';
@@ -12,6 +12,7 @@ import { PouringTray } from './PouringTray';
 export const GLASS_RIM_Y = 252;
 const GLASS_FLOOR_Y = 358;
 const GLASS_HEIGHT = GLASS_FLOOR_Y - GLASS_RIM_Y;
+const PUDDLE = { minX: 20, maxX: 300, maxRadius: 115, fullPitcherRadius: 190 };
 const WATER_COLOR = materialColors.pouredWater.base;
 
 const getLevelY = fillFraction => {
@@ -30,6 +31,24 @@ function createGlassPath(x, fillFraction) {
   const halfWidth = getHalfWidth(fillFraction);
   const y = getLevelY(fillFraction);
   return `M${x - halfWidth} ${y}L${x - getHalfWidth(0)} ${GLASS_FLOOR_Y}H${x + getHalfWidth(0)}L${x + halfWidth} ${y}`;
+}
+
+/** An ellipse under the first full glass, whose area follows the spilled volume. */
+function createPuddlePath(setup, { spilledVolume, vesselVolumes }) {
+  'worklet';
+  const { minX, maxX, maxRadius, fullPitcherRadius } = PUDDLE;
+  const radius = Math.round(
+    Math.min(maxRadius, fullPitcherRadius * Math.sqrt(spilledVolume)),
+  );
+  if (radius === 0) {
+    return EMPTY_PATH;
+  }
+  const fullVessel = setup.vessels.find(
+    ({ capacity }, index) => vesselVolumes[index] === capacity,
+  );
+  const left = clamp(fullVessel.x - radius, minX, maxX - 2 * radius);
+  const arc = `a${radius} ${Math.min(12, radius / 4)} 0 1 0`;
+  return `M${left} 365${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
 }
 
 function Background({ setup }) {
@@ -75,23 +94,7 @@ function Contents({ setup, pour }) {
     const { x, capacity } = setup.vessels[streamIndex];
     return `M${spout.x} ${spout.y}Q${x} ${spout.y + 10} ${x} ${getLevelY(vesselVolumes[streamIndex] / capacity)}`;
   });
-  const puddlePath = useDerivedValue(() => {
-    const radius = Math.round(
-      Math.min(115, 190 * Math.sqrt(pour.value.spilledVolume)),
-    );
-    const fullVessel = setup.vessels.find(
-      ({ capacity }, index) => pour.value.vesselVolumes[index] === capacity,
-    );
-    if (radius === 0) {
-      return EMPTY_PATH;
-    }
-    const left = Math.max(
-      20,
-      Math.min(fullVessel.x - radius, 300 - 2 * radius),
-    );
-    const arc = `a${radius} ${Math.min(12, radius / 4)} 0 1 0`;
-    return `M${left} 365${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`;
-  });
+  const puddlePath = useDerivedValue(() => createPuddlePath(setup, pour.value));
   return (
     <G>
       <DerivedPath pathData={puddlePath} fill={palette.water.base} />
