@@ -70,6 +70,13 @@ def reject_future_date(value: date) -> date:
     return value
 
 
+def reject_boolean(value: object) -> object:
+    """Replaces `StrictInt` for a field that is also sent as a string in a query."""
+    if isinstance(value, bool):
+        raise ValueError("must be an integer")
+    return value
+
+
 def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -87,6 +94,6 @@ Timestamp = Annotated[
 # Zero-padded "HH:mm", so string order equals time order.
 TimeOfDay = Annotated[str, Field(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Weekday = Annotated[StrictInt, Field(ge=1, le=7, description="1 is Monday, 7 is Sunday")]
-UtcOffsetMinutes = Annotated[int, Field(ge=-12 * 60, le=14 * 60)]
+UtcOffsetMinutes = Annotated[int, Field(ge=-12 * 60, le=14 * 60), BeforeValidator(reject_boolean)]
 ContentId = Annotated[str, Field(pattern=CONTENT_ID_PATTERN)]
 Environment = Literal["0-3", "3-6"]

@@ -1,9 +1,12 @@
+import re
+
 from fastapi import HTTPException
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 MAX_JSON_BYTES = 64 * 1024
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
+PHOTO_PATH_PATTERN = re.compile(r"/observations/[^/]+/photo$")
 
 
 class BodyLimitMiddleware:
@@ -20,7 +23,7 @@ class BodyLimitMiddleware:
             await self.app(scope, receive, send)
             return
 
-        max_bytes = MAX_PHOTO_BYTES if scope["path"].endswith("/photo") else MAX_JSON_BYTES
+        max_bytes = MAX_PHOTO_BYTES if PHOTO_PATH_PATTERN.search(scope["path"]) else MAX_JSON_BYTES
         received_bytes = 0
 
         def check_size(byte_count: int) -> None:

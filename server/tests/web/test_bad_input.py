@@ -51,6 +51,12 @@ async def test_naive_or_extreme_time_is_refused(family, owner, observed_at):
     assert parse_invalid_field(await owner.post("/observations", body)) == "observedAt"
 
 
+async def test_boolean_utc_offset_is_refused(family, owner):
+    body = build_observation(family.child_id, utcOffsetMinutes=True)
+
+    assert parse_invalid_field(await owner.post("/observations", body)) == "utcOffsetMinutes"
+
+
 async def test_missing_field_is_named(owner):
     assert parse_invalid_field(await owner.post("/observations", {})) == "childId"
 
@@ -78,7 +84,15 @@ async def test_oversized_body_names_the_limit(owner):
     assert "65536 bytes" in response.json()["message"]
 
 
-async def test_endless_chunked_body_is_cut_off(client):
+async def test_json_limit_applies_to_a_path_parameter_named_photo(family, owner):
+    response = await owner.put(
+        f"/children/{family.child_id}/readiness/photo", {"value": "x" * 70_000}
+    )
+
+    assert parse_error(response) == (413, "body_too_large")
+
+
+async def test_unbounded_chunked_body_is_refused(client):
     async def generate_chunks():
         while True:
             yield b" " * 1024
