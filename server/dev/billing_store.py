@@ -8,7 +8,7 @@ from uuid import UUID
 import jwt
 
 from dev.settings import DevSettings
-from littleshelf.auth.tokens import ALGORITHM
+from littleshelf.auth.tokens import ALGORITHM, derive_signing_key
 from littleshelf.billing.verifier import InvalidEntitlementError, SubscriptionStatus
 
 
@@ -17,7 +17,7 @@ class FakeBillingStore:
 
     def __init__(self, settings: DevSettings) -> None:
         self._directory = settings.data_directory / "subscriptions"
-        self._key = jwt.Key.from_secret(settings.derive_key("fake billing store"), ALGORITHM)
+        self._key = derive_signing_key(settings, "fake billing store")
 
     def set_expiry(self, buyer_id: UUID, expires_at: datetime) -> None:
         self._directory.mkdir(parents=True, exist_ok=True)

@@ -9,7 +9,7 @@ from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from dev.settings import DevSettings
-from littleshelf.auth.tokens import ALGORITHM, load_signing_key
+from littleshelf.auth.tokens import ALGORITHM, derive_signing_key
 from littleshelf.errors import ForbiddenError, NotFoundError
 
 
@@ -19,7 +19,7 @@ class DirectoryStorage:
     def __init__(self, settings: DevSettings) -> None:
         self._root = settings.data_directory / "objects"
         self._public_url = settings.public_url
-        self._signing_key = load_signing_key(settings)
+        self._signing_key = derive_signing_key(settings, "directory storage")
 
     def write_object(self, key: str, source: IO[bytes], content_type: str) -> None:
         path = self._root / key

@@ -47,7 +47,9 @@ async def drain_outbox(runtime: Runtime) -> None:
     async with asyncio.TaskGroup() as tasks:
         exports = tasks.create_task(run_due_jobs(runtime, export_tasks.JOB_HANDLERS))
         while True:
-            finished, _ = await asyncio.wait([exports], timeout=OUTBOX_POLL_INTERVAL.seconds)
+            finished, _ = await asyncio.wait(
+                [exports], timeout=OUTBOX_POLL_INTERVAL.total_seconds()
+            )
             await run_due_jobs(runtime, SHORT_JOB_HANDLERS)
             if finished:
                 return

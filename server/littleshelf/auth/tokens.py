@@ -24,6 +24,11 @@ def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.from_secret(settings.session_secret.get_secret_value(), ALGORITHM)
 
 
+def derive_signing_key(settings: Settings, purpose: str) -> jwt.Key:
+    """Return a key whose tokens are valid for `purpose` only, and never as session tokens."""
+    return jwt.Key.from_secret(settings.derive_key(purpose), ALGORITHM)
+
+
 def encode_session_token(auth_session: AuthSession, settings: Settings) -> str:
     claims = {
         "sub": str(auth_session.user_id),

@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from littleshelf.billing.models import Subscription
 from littleshelf.billing.service import compute_next_verification_time, refresh_subscription
 from littleshelf.billing.verifier import InvalidEntitlementError
-from littleshelf.due_rows import process_due_rows
 from littleshelf.errors import ServiceUnavailableError
+from littleshelf.outbox.due_rows import process_due_rows
 from littleshelf.outbox.service import JobPayload, enqueue_job
 from littleshelf.runtime import Runtime
 

@@ -13,8 +13,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.children.models import Child
 from littleshelf.exports.journal import generate_journal_html
+from littleshelf.exports.photo_paths import build_photo_path
 from littleshelf.exports.records_json import generate_records_json
-from littleshelf.exports.rows import build_photo_path, stream_rows
+from littleshelf.exports.rows import stream_rows
 from littleshelf.observations.models import Observation
 from littleshelf.photos.objects import build_photo_keys
 from littleshelf.runtime import Runtime

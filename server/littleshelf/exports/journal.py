@@ -12,7 +12,7 @@ from littleshelf.catalog.service import Catalog
 from littleshelf.children.models import Child
 from littleshelf.exports import formatting
 from littleshelf.exports.growth_chart import build_growth_chart
-from littleshelf.exports.rows import find_photo_path
+from littleshelf.exports.photo_paths import find_photo_path
 from littleshelf.exports.timeline import generate_timeline
 from littleshelf.families.models import Member
 from littleshelf.growth.models import GrowthRecord
@@ -29,7 +29,7 @@ def encode_font(file_name: str) -> str:
     )
 
 
-environment = Environment(
+TEMPLATES = Environment(
     loader=PackageLoader("littleshelf.exports"),
     autoescape=True,
     enable_async=True,
@@ -37,7 +37,7 @@ environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
-environment.filters.update(
+TEMPLATES.filters.update(
     encode_font=encode_font,
     find_photo_path=find_photo_path,
     format_age=formatting.format_age,
@@ -64,7 +64,7 @@ async def generate_journal_html(
             select(GrowthRecord).filter_by(child_id=child.id).order_by(GrowthRecord.date)
         )
     )
-    chunks = environment.get_template("journal.html").generate_async(
+    chunks = TEMPLATES.get_template("journal.html").generate_async(
         child=child,
         note_count=note_count,
         photo_count=photo_count,

@@ -8,7 +8,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.catalog.service import Catalog
-from littleshelf.exports.rows import find_photo_path, stream_rows
+from littleshelf.exports.photo_paths import find_photo_path
+from littleshelf.exports.rows import stream_rows
 from littleshelf.observations.models import Observation
 from littleshelf.sync.entities import ENTITIES
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.children.models import Child
 from littleshelf.exports.rows import stream_rows
-from littleshelf.observations.models import Observation
+from littleshelf.observations.models import OBSERVATION_LOCAL_TIME, Observation
 from littleshelf.reflections.models import WeeklyReflection
 from littleshelf.shelf.models import ShelfEvent
 
@@ -24,11 +24,7 @@ class TimelineEntry(NamedTuple):
 
 async def generate_timeline(session: AsyncSession, child: Child) -> AsyncIterator[TimelineEntry]:
     other_entries = deque(await list_other_entries(session, child))
-    query = (
-        select(Observation)
-        .filter_by(child_id=child.id)
-        .order_by(Observation.observed_at + Observation.utc_offset_minutes * timedelta(minutes=1))
-    )
+    query = select(Observation).filter_by(child_id=child.id).order_by(OBSERVATION_LOCAL_TIME)
     async for observation in stream_rows(session, query):
         local_time = observation.local_time.replace(tzinfo=None)
         while other_entries and other_entries[0].local_time < local_time:

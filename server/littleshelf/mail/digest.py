@@ -9,16 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from littleshelf.catalog.service import Catalog
 from littleshelf.children.models import Child
 from littleshelf.families.models import Family, Member
-from littleshelf.observations.models import Observation
+from littleshelf.observations.models import OBSERVATION_LOCAL_TIME, Observation
 
 # Mail clients truncate long messages, which would hide the unsubscribe link.
 MAX_NOTES_PER_CHILD = 40
 
-AUTHOR_DATE = cast(
-    func.timezone("UTC", Observation.observed_at)
-    + func.make_interval(0, 0, 0, 0, 0, Observation.utc_offset_minutes),
-    Date,
-)
+AUTHOR_DATE = cast(OBSERVATION_LOCAL_TIME, Date)
 
 
 @dataclass(frozen=True, kw_only=True)

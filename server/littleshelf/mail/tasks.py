@@ -9,7 +9,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.database.sessions import restrict_to_family
-from littleshelf.due_rows import process_due_rows
 from littleshelf.families.models import Member
 from littleshelf.mail.digest import load_weekly_digest
 from littleshelf.mail.message import build_weekly_message
@@ -17,6 +16,7 @@ from littleshelf.mail.models import WeeklyEmailDelivery
 from littleshelf.mail.schedule import compute_next_email_time, get_week_start
 from littleshelf.mail.sender import MailSender
 from littleshelf.mail.unsubscribe import build_unsubscribe_url
+from littleshelf.outbox.due_rows import process_due_rows
 from littleshelf.outbox.service import JobPayload, enqueue_job
 from littleshelf.runtime import Runtime
 from littleshelf.users.models import User

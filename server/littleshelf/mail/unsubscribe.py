@@ -5,25 +5,25 @@ from uuid import UUID
 import jwt
 from sqlalchemy import update
 
-from littleshelf.auth.tokens import ALGORITHM
+from littleshelf.auth.tokens import ALGORITHM, derive_signing_key
 from littleshelf.database.sessions import Database
 from littleshelf.settings import Settings
 from littleshelf.users.models import User
 
-
-def load_unsubscribe_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.derive_key("unsubscribe"), ALGORITHM)
+KEY_PURPOSE = "unsubscribe"
 
 
 def build_unsubscribe_url(user_id: UUID, settings: Settings) -> str:
-    token = jwt.encode({"sub": str(user_id)}, load_unsubscribe_key(settings), ALGORITHM)
+    token = jwt.encode({"sub": str(user_id)}, derive_signing_key(settings, KEY_PURPOSE), ALGORITHM)
     return f"{settings.public_url}/mail/unsubscribe?token={token}"
 
 
 def decode_unsubscribe_token(token: str, settings: Settings) -> UUID | None:
     """Return the user id in `token`, or None if `token` is invalid."""
     try:
-        claims = jwt.decode(token, load_unsubscribe_key(settings), algorithms=[ALGORITHM])
+        claims = jwt.decode(
+            token, derive_signing_key(settings, KEY_PURPOSE), algorithms=[ALGORITHM]
+        )
     except jwt.InvalidTokenError:
         return None
     return UUID(claims["sub"])

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from littleshelf.database.base import FamilyRecord, build_child_foreign_key, build_user_reference
@@ -31,3 +31,9 @@ class Observation(FamilyRecord):
     @property
     def local_time(self) -> datetime:
         return convert_to_local_time(self.observed_at, self.utc_offset_minutes)
+
+
+# `Observation.local_time` in SQL, as a timestamp without a time zone.
+OBSERVATION_LOCAL_TIME = func.timezone("UTC", Observation.observed_at) + func.make_interval(
+    0, 0, 0, 0, 0, Observation.utc_offset_minutes
+)

@@ -39,6 +39,7 @@ async def store_photo(runtime: Runtime, *, family_id: UUID, upload: bytes) -> St
     keys = build_photo_keys(family_id, photo_ref)
     async with runtime.database.begin(family_id=family_id) as session:
         job_id = await enqueue_object_deletion(session, keys, delay=UNATTACHED_PHOTO_LIFETIME)
+    # A separate thread pool, so that slow storage cannot occupy the threads that encode.
     await run_in_threadpool(write_photo_objects, runtime.services.object_storage, keys, photo)
     return StoredPhoto(photo_ref=photo_ref, deletion_job_id=job_id)
 

@@ -8,9 +8,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from littleshelf.database.sessions import restrict_to_family
-from littleshelf.due_rows import process_due_rows
 from littleshelf.families.models import Family, Member
 from littleshelf.inbox.models import InboxItem
+from littleshelf.outbox.due_rows import process_due_rows
 from littleshelf.outbox.service import JobPayload, enqueue_job
 from littleshelf.reminders.schedule import compute_next_reminder_time
 from littleshelf.runtime import Runtime

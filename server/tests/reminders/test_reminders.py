@@ -4,7 +4,7 @@ from unittest.mock import AsyncMock
 
 import pytest
 
-from littleshelf import due_rows
+from littleshelf.outbox import due_rows
 from littleshelf.reminders.schedule import compute_next_reminder_time
 from littleshelf.reminders.tasks import ADD_REMINDER_JOB, add_reminder, enqueue_due_reminders
 from littleshelf.users.models import User
