@@ -7,7 +7,13 @@ import pytest
 from sqlalchemy import event, text
 
 from dev.app import create_dev_app
-from dev.database import create_database_if_absent, drop_database, migrate_database
+from dev.database import (
+    connect_to_server,
+    create_database_if_absent,
+    drop_database,
+    get_database_name,
+    migrate_database,
+)
 from dev.identity_provider import FakeIdentityProvider
 from dev.services import create_dev_services
 from dev.settings import DevSettings
@@ -18,24 +24,33 @@ from tests.support.servers import serve_app
 
 pytest_plugins = [
     "tests.support.release_fixtures",
-    "tests.support.route_fixtures",
     "tests.support.storage_fixtures",
 ]
 
 FIXTURE_CONTENT_DIRECTORY = Path(__file__).parent / "support" / "content"
 
 
+def disable_synchronous_commit(database_url):
+    """Let commits return before they reach the disk, since test data need not survive a crash."""
+    name = get_database_name(database_url)
+    with connect_to_server(database_url) as connection:
+        connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+
+
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
-    """Settings for a migrated database that exists only during this run."""
+    """Settings for a migrated database that belongs to this pytest process."""
     settings = DevSettings(
         database_name=f"littleshelf_test_{uuid4().hex}",
         content_directory=FIXTURE_CONTENT_DIRECTORY,
         data_directory=tmp_path_factory.mktemp("data"),
         public_url="http://api.test",
+        # Four pytest processes and their servers share PostgreSQL's default of 100 connections.
+        database_pool_size=6,
     )
     create_database_if_absent(settings.database_url)
     try:
+        disable_synchronous_commit(settings.database_url)
         migrate_database(settings.database_url)
         yield settings
     finally:

@@ -14,6 +14,7 @@ from dev.app import create_dev_app
 from dev.services import create_dev_services
 from dev.settings import SERVER_DIRECTORY
 from tests.support.bodies import FREE_ACTIVITY_ID
+from tests.support.routes import create_path_id
 from tests.support.servers import serve_app
 
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
@@ -29,10 +30,10 @@ async def base_url(settings):
 
 
 @pytest.fixture
-async def accepted_values(operation, family, member, ids_by_collection):
+async def accepted_values(operation, family, member):
     await family.grant_plus()
     return {
-        "id": ids_by_collection.get(operation.path.split("/")[1]),
+        "id": await create_path_id(family, operation.path),
         "userId": member.user_id,
         "childId": family.child_id,
         "activityId": FREE_ACTIVITY_ID,

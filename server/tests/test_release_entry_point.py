@@ -1,9 +1,11 @@
 """Runs `littleshelf.release.api` in its own process, with every address on loopback."""
 
+from dataclasses import replace
+
 import pytest
 
 from tests.support.billing import has_plus, set_store_expiry
-from tests.support.callers import Caller, parse_error, parse_json
+from tests.support.callers import parse_error, parse_json
 from tests.support.local_provider import authorize_in_browser
 from tests.support.processes import run_module
 from tests.support.servers import start_api_process
@@ -25,7 +27,7 @@ async def release_client(release_variables):
 
 @pytest.fixture
 def release_owner(release_client, owner):
-    return Caller(release_client, owner.session_token, owner.user_id, owner.subject)
+    return replace(owner, client=release_client)
 
 
 @pytest.mark.parametrize("provider", ["apple", "google"])

@@ -4,29 +4,24 @@ import pytest
 from littleshelf.mail.unsubscribe import build_unsubscribe_url
 from tests.support import bodies
 from tests.support.billing import set_store_expiry
-from tests.support.photos import create_image_bytes
-
-PHOTO = create_image_bytes((8, 8))
-
-
-@pytest.fixture
-async def removable_member(family):
-    return await family.add_member("Grandma")
+from tests.support.families import create_childless_family
+from tests.support.routes import SMALL_PHOTO, create_path_id
 
 
 @pytest.fixture
-async def callers(client, family, other_family, owner, member, removable_member):
-    await family.grant_plus()
-    await other_family.grant_plus()
-    removed_member = await family.add_member("Sitter")
-    await family.remove_member(removed_member)
-    return {
-        "anonymous": client,
-        "other_family": other_family.owner,
-        "removed_member": removed_member,
-        "member": member,
-        "owner": owner,
-    }
+def create_caller(client, database, family, owner, member):
+    """Return the caller that a field of `Outcomes` names, creating its account if necessary."""
+
+    async def create_named_caller(caller_name):
+        if caller_name == "other_family":
+            return (await create_childless_family(client, database)).owner
+        if caller_name == "removed_member":
+            removed_member = await family.add_member("Sitter")
+            await family.remove_member(removed_member)
+            return removed_member
+        return {"anonymous": client, "member": member, "owner": owner}[caller_name]
+
+    return create_named_caller
 
 
 @pytest.fixture
@@ -60,7 +55,9 @@ async def options_by_route(settings, identity_provider, family, owner, member):
     return {
         **{route: {"json": body} for route, body in json_bodies.items()},
         "POST /auth/{provider}/callback": {"data": {"error": "access_denied"}},
-        "POST /observations/{id}/photo": {"files": {"file": ("photo.jpg", PHOTO, "image/jpeg")}},
+        "POST /observations/{id}/photo": {
+            "files": {"file": ("photo.jpg", SMALL_PHOTO, "image/jpeg")}
+        },
         "GET /sync/epoch": {"params": {"cursor": (await owner.pull_page())["cursor"]}},
         "GET /mail/unsubscribe": {"params": unsubscribe_query},
         "POST /mail/unsubscribe": {"params": unsubscribe_query},
@@ -68,18 +65,15 @@ async def options_by_route(settings, identity_provider, family, owner, member):
 
 
 @pytest.fixture
-def send_request(callers, ids_by_collection, options_by_route, removable_member):
-    """Send the named caller's valid request for `route`, addressed to `family`."""
-
-    async def send_as_caller(route, caller_name):
-        method, path_template = route.split()
-        path = path_template.format(
-            id=ids_by_collection.get(path_template.split("/")[1]),
-            userId=removable_member.user_id,
-            activityId=bodies.FREE_ACTIVITY_ID,
-            weekStart="2024-03-04",
-            provider="google",
-        )
-        return await callers[caller_name].request(method, path, **options_by_route.get(route, {}))
-
-    return send_as_caller
+async def send_request(route, family, options_by_route):
+    """Send a caller's valid request for `route`, addressed to `family`."""
+    await family.grant_plus()
+    method, path_template = route.split()
+    path = path_template.format(
+        id=await create_path_id(family, path_template),
+        userId=(await family.add_member("Grandma")).user_id if "{userId}" in route else None,
+        activityId=bodies.FREE_ACTIVITY_ID,
+        weekStart="2024-03-04",
+        provider="google",
+    )
+    return lambda caller: caller.request(method, path, **options_by_route.get(route, {}))

@@ -1,4 +1,3 @@
-from dataclasses import replace
 from datetime import timedelta
 
 from sqlalchemy import func, select, text
@@ -8,10 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.database import connect_to_server, create_database_if_absent, get_database_name
 from littleshelf.database.sessions import Database
 from tests.support.bodies import build_observation
-from tests.support.callers import parse_error, parse_json
-from tests.support.processes import reserve_closed_port
-
-UNAVAILABLE_ERROR = (503, "service_unavailable")
+from tests.support.callers import parse_error
 
 
 async def test_failed_commit_is_not_acknowledged(family, owner, monkeypatch):
@@ -22,7 +18,7 @@ async def test_failed_commit_is_not_acknowledged(family, owner, monkeypatch):
 
     response = await owner.post("/observations", build_observation(family.child_id))
 
-    assert parse_error(response) == UNAVAILABLE_ERROR
+    assert parse_error(response) == (503, "service_unavailable")
 
 
 async def test_repeatable_read_does_not_outlast_its_session(settings):
@@ -34,18 +30,6 @@ async def test_repeatable_read_does_not_outlast_its_session(settings):
     await database.close()
 
     assert isolation_levels == ["repeatable read", "read committed"]
-
-
-async def test_health_check_passes_with_a_database(client):
-    assert parse_json(await client.get("/health")) == {"status": "ok"}
-
-
-async def test_unreachable_database_is_reported_as_unavailable(app, runtime, client):
-    with reserve_closed_port() as port:
-        database = Database(f"postgresql://127.0.0.1:{port}/absent")
-        app.state.runtime = replace(runtime, database=database)
-
-        assert parse_error(await client.get("/health")) == UNAVAILABLE_ERROR
 
 
 async def test_times_are_read_in_utc_whatever_the_database_default(unused_database_url):

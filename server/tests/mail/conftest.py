@@ -8,9 +8,8 @@ from aiosmtpd.smtp import SMTP
 
 from littleshelf.mail.sender import SmtpSettings, create_smtp_sender
 from littleshelf.mail.tasks import enqueue_due_weekly_emails
-from littleshelf.worker import drain_outbox
 from tests.support.callers import parse_json
-from tests.support.jobs import make_jobs_due
+from tests.support.jobs import run_all_jobs
 
 
 class RecordingHandler:
@@ -68,8 +67,7 @@ def receive_mail(override_services, smtp_sender, smtp_handler, time_machine):
         smtp_handler.messages = []
         time_machine.move_to(datetime.fromisoformat(iso_time))
         await enqueue_due_weekly_emails(runtime)
-        await make_jobs_due(runtime)
-        await drain_outbox(runtime)
+        await run_all_jobs(runtime)
         return smtp_handler.messages
 
     return run_tasks

@@ -27,7 +27,7 @@ def list_html_texts(message):
 
 
 @pytest.fixture
-def create_note(family):
+def create_observation(family):
     return partial(family.create_observation, observedAt="2027-01-05T16:00:00Z")
 
 
@@ -39,8 +39,8 @@ def test_week_label_names_each_month_once(week_start, expected_label):
     assert format_week(week_start) == expected_label
 
 
-async def test_note_is_unchanged_text_in_both_parts(create_note, receive_mail):
-    await create_note(note=MARKUP_NOTE)
+async def test_note_is_unchanged_text_in_both_parts(create_observation, receive_mail):
+    await create_observation(note=MARKUP_NOTE)
 
     [message] = await receive_mail()
 
@@ -48,10 +48,10 @@ async def test_note_is_unchanged_text_in_both_parts(create_note, receive_mail):
     assert MARKUP_NOTE in list_html_texts(message)
 
 
-async def test_child_name_adds_no_markup_or_header(family, owner, create_note, receive_mail):
+async def test_child_name_adds_no_markup_or_header(family, owner, create_observation, receive_mail):
     name = "<b>Mira</b>\nBcc: x@example.com"
     parse_json(await owner.patch(f"/children/{family.child_id}", {"name": name}))
-    await create_note()
+    await create_observation()
 
     [message] = await receive_mail()
 
@@ -66,8 +66,8 @@ async def test_html_is_the_preferred_alternative(receive_mail):
     assert content_types[-3:] == ["multipart/alternative", "text/plain", "text/html"]
 
 
-async def test_note_names_its_day_author_and_activity(runtime, create_note, receive_mail):
-    await create_note(activityId=FREE_ACTIVITY_ID)
+async def test_note_names_its_day_author_and_activity(runtime, create_observation, receive_mail):
+    await create_observation(activityId=FREE_ACTIVITY_ID)
 
     [message] = await receive_mail()
 
@@ -75,9 +75,9 @@ async def test_note_names_its_day_author_and_activity(runtime, create_note, rece
     assert f"Tuesday · Mom · {activity_title}" in get_plain_text(message)
 
 
-async def test_departed_author_is_a_former_member(family, create_note, receive_mail):
+async def test_departed_author_is_a_former_member(family, create_observation, receive_mail):
     grandparent = await family.add_member("Grandma")
-    await create_note(author=grandparent)
+    await create_observation(author=grandparent)
     await family.remove_member(grandparent)
 
     [message] = await receive_mail()
@@ -85,16 +85,16 @@ async def test_departed_author_is_a_former_member(family, create_note, receive_m
     assert "Tuesday · Former member" in get_plain_text(message)
 
 
-async def test_late_sunday_note_is_in_the_authors_week(create_note, receive_mail):
-    await create_note(observedAt="2027-01-10T17:30:00-08:00", utcOffsetMinutes=-480)
+async def test_late_sunday_note_is_in_the_authors_week(create_observation, receive_mail):
+    await create_observation(observedAt="2027-01-10T17:30:00-08:00", utcOffsetMinutes=-480)
 
     [message] = await receive_mail()
 
     assert "Sunday · Mom" in get_plain_text(message)
 
 
-async def test_late_note_of_the_previous_sunday_is_excluded(create_note, receive_mail):
-    await create_note(observedAt="2027-01-03T23:30:00-06:00", utcOffsetMinutes=-360)
+async def test_late_note_of_the_previous_sunday_is_excluded(create_observation, receive_mail):
+    await create_observation(observedAt="2027-01-03T23:30:00-06:00", utcOffsetMinutes=-360)
 
     [message] = await receive_mail()
 
@@ -109,10 +109,10 @@ async def test_notes_of_another_family_are_excluded(other_family, receive_mail):
     assert "A quiet week" in list_html_texts(message)
 
 
-async def test_notes_beyond_the_limit_are_counted(create_note, receive_mail, monkeypatch):
+async def test_notes_beyond_the_limit_are_counted(create_observation, receive_mail, monkeypatch):
     monkeypatch.setattr(digest, "MAX_NOTES_PER_CHILD", 1)
     for _ in range(3):
-        await create_note()
+        await create_observation()
 
     [message] = await receive_mail()
 

@@ -1,5 +1,6 @@
 import asyncio
 
+from dev.directory_mail import DirectoryMailSender
 from littleshelf.mail.tasks import send_weekly_email
 from tests.support.jobs import list_job_names
 
@@ -86,8 +87,13 @@ async def test_permanent_refusal_is_not_retried(runtime, subscriber, smtp_handle
     assert await list_job_names(runtime) == []
 
 
-async def test_dev_sender_writes_the_message_to_a_file(settings, runtime, subscriber):
+async def test_dev_sender_writes_the_message_to_a_file(
+    settings, subscriber, override_services, tmp_path
+):
+    sender = DirectoryMailSender(settings.model_copy(update={"data_directory": tmp_path}))
+    runtime = override_services(mail_sender=sender)
+
     await send_weekly_email(runtime, {"user_id": subscriber.user_id, "week_start": "2027-01-04"})
 
-    [path] = (settings.data_directory / "mail").glob("*.eml")
+    [path] = (tmp_path / "mail").glob("*.eml")
     assert f"To: {subscriber.subject}@example.com" in path.read_text()

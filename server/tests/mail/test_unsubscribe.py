@@ -25,11 +25,13 @@ def test_each_part_has_the_link(message, unsubscribe_url, subtype):
     assert unsubscribe_url in message.get_body(subtype).get_content()
 
 
-async def test_one_click_request_stops_the_next_email(
-    client, message, unsubscribe_url, subscriber, receive_mail
-):
+def test_message_offers_one_click_unsubscribing(message):
     assert message["List-Unsubscribe-Post"] == "List-Unsubscribe=One-Click"
 
+
+async def test_one_click_request_stops_the_next_email(
+    client, unsubscribe_url, subscriber, receive_mail
+):
     await client.post(unsubscribe_url, data={"List-Unsubscribe": "One-Click"})
 
     assert not await is_subscribed(subscriber)

@@ -2,7 +2,7 @@ import pytest
 
 from littleshelf.worker import drain_outbox
 from tests.support.callers import parse_json
-from tests.support.jobs import make_jobs_due
+from tests.support.jobs import run_all_jobs
 from tests.support.photos import create_observation_with_photo, list_family_keys, upload_photo
 
 
@@ -67,8 +67,7 @@ async def test_objects_of_a_replayed_upload_are_deleted_later(runtime, family, o
     )
 
     await upload_photo(owner, observation, headers=headers)
-    await make_jobs_due(runtime)
-    await drain_outbox(runtime)
+    await run_all_jobs(runtime)
 
     keys = list_family_keys(runtime, family)
     assert len(keys) == count_keys_of_photo(keys, observation) == 2

@@ -1,6 +1,6 @@
 from littleshelf.worker import drain_outbox
 from tests.support.callers import parse_error, parse_json
-from tests.support.jobs import make_jobs_due
+from tests.support.jobs import run_all_jobs
 from tests.support.photos import create_observation_with_photo, list_family_keys, upload_photo
 
 
@@ -36,7 +36,6 @@ async def test_object_deletion_follows_on_recovery(
     await owner.delete(f"/observations/{observation['id']}")
     await drain_outbox(override_services(object_storage=unreachable_storage))
 
-    await make_jobs_due(runtime)
-    await drain_outbox(runtime)
+    await run_all_jobs(runtime)
 
     assert list_family_keys(runtime, family) == []

@@ -41,7 +41,11 @@ async def sign_in(client, *, subject=None, display_name="Mom", provider="google"
     issued_token = parse_json(
         await client.post("/dev/identity-token", json=token_request | token_options)
     )
-    body = parse_json(await client.post(f"/auth/{provider}", json=issued_token))
+    return await submit_credentials(client, provider, issued_token, subject=subject)
+
+
+async def submit_credentials(client, provider, credentials, *, subject):
+    body = parse_json(await client.post(f"/auth/{provider}", json=credentials))
     return Caller(client, body["sessionToken"], body["user"]["id"], subject)
 
 

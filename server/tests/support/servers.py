@@ -28,6 +28,7 @@ def build_dev_variables(settings):
     """Return the variables with which a dev process shares the test's database and files."""
     return {
         "DATABASE_URL": settings.database_url,
+        "LITTLESHELF_DATABASE_POOL_SIZE": str(settings.database_pool_size),
         "LITTLESHELF_CONTENT_DIRECTORY": str(settings.content_directory),
         "LITTLESHELF_DATA_DIRECTORY": str(settings.data_directory),
     }
@@ -67,10 +68,10 @@ async def start_api_process(app_path, **variables):
 
 
 @asynccontextmanager
-async def serve_app(app):
+async def serve_app(app, **uvicorn_options):
     """Serve `app` from the current event loop, and yield its base URL."""
     with create_listener() as listener:
-        server = uvicorn.Server(uvicorn.Config(app, log_config=None))
+        server = uvicorn.Server(uvicorn.Config(app, log_config=None, **uvicorn_options))
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield get_base_url(listener)

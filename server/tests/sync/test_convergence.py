@@ -36,18 +36,18 @@ class Phone:
         self.expected_notes[body["id"]] = body["note"]
 
     async def edit_note(self, number):
-        if note_id := pick_item(self.expected_notes, number):
+        if note_id := select_item(self.expected_notes, number):
             note = f"Edit {len(self.sent_requests)}"
             await self.send_request("PATCH", f"/observations/{note_id}", {"note": note})
             self.expected_notes[note_id] = note
 
     async def delete_note(self, number):
-        if note_id := pick_item(self.expected_notes, number):
+        if note_id := select_item(self.expected_notes, number):
             await self.send_request("DELETE", f"/observations/{note_id}")
             del self.expected_notes[note_id]
 
     async def replay_request(self, number):
-        if request := pick_item(self.sent_requests, number):
+        if request := select_item(self.sent_requests, number):
             assert (await self.replica.caller.request(**request)).is_success
 
     async def pull_page(self, number):
@@ -58,7 +58,7 @@ class Phone:
         await self.pull_page(number)
 
 
-def pick_item(items, number):
+def select_item(items, number):
     return list(items)[number % len(items)] if items else None
 
 

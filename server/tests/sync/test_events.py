@@ -1,15 +1,14 @@
 import asyncio
 import json
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 from sqlalchemy import text
 from websockets.asyncio.client import connect
 
 from littleshelf.sync import events
 from tests.support.billing import build_expiry, purchase_plus
+from tests.support.servers import serve_app
 
 TIMEOUT_SECONDS = 30
 CHANGED_MESSAGE = {"type": "changed"}
@@ -17,12 +16,8 @@ CHANGED_MESSAGE = {"type": "changed"}
 
 @pytest.fixture(scope="module")
 async def events_url(shared_app):
-    server = uvicorn.Server(uvicorn.Config(shared_app, lifespan="off", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        serve_task = asyncio.create_task(server.serve([listening_socket]))
-        yield f"ws://127.0.0.1:{listening_socket.getsockname()[1]}/events"
-        server.should_exit = True
-        await serve_task
+    async with serve_app(shared_app, lifespan="off") as base_url:
+        yield base_url.replace("http://", "ws://") + "/events"
 
 
 @pytest.fixture
@@ -112,10 +107,10 @@ async def test_sign_out_closes_the_socket_with_4401(owner, subscribe):
     assert await receive_close_code(websocket) == 4401
 
 
-async def test_removal_closes_the_socket_with_4403(family, owner, member, subscribe):
+async def test_removal_closes_the_socket_with_4403(family, member, subscribe):
     websocket = await subscribe(member)
 
-    await owner.delete(f"/families/{family.id}/members/{member.user_id}")
+    await family.remove_member(member)
 
     assert await receive_close_code(websocket) == 4403
 
