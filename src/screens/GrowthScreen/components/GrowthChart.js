@@ -14,21 +14,67 @@ const PLOT_PADDING = 10;
 const MAX_MARKER_COUNT = 24;
 const MIN_DAY_COUNT_FOR_MONTH_LABELS = 90;
 
-/** @param props.chart A result of `layOutGrowthChart`. */
-export function GrowthChart({ chart, label }) {
+function Plot({ chart, width, height }) {
   const { colors } = useTheme();
-  const height = useIsTablet() ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone;
-  const [width, setWidth] = useState(0);
   const scaleX = x =>
     VALUE_AXIS_WIDTH +
     PLOT_PADDING +
     x * (width - VALUE_AXIS_WIDTH - 2 * PLOT_PADDING);
   const scaleY = y => PLOT_PADDING + (1 - y) * (height - 2 * PLOT_PADDING);
 
-  const { points, ticks, axisDates, dayCount, unit } = chart;
+  const { points, ticks, unit } = chart;
   const linePath = `M${points.map(({ x, y }) => `${scaleX(x)} ${scaleY(y)}`).join('L')}`;
   const markedPoints =
     points.length > MAX_MARKER_COUNT ? points.slice(-1) : points;
+
+  return (
+    <Svg width={width} height={height}>
+      <Path
+        d={`${linePath}V${scaleY(0)}H${scaleX(points[0].x)}Z`}
+        fill={colors.primaryTint}
+        opacity={0.7}
+      />
+      {ticks.map(({ value, y }) => (
+        <G key={value} transform={`translate(0 ${scaleY(y)})`}>
+          <Line x1={VALUE_AXIS_WIDTH} x2={width} stroke={colors.border} />
+          <Text
+            y={4}
+            fill={colors.textMuted}
+            fontFamily={typography.caption.fontFamily}
+            fontSize={12}
+          >
+            {strings.growth.amounts({ [unit]: value })}
+          </Text>
+        </G>
+      ))}
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {markedPoints.map(({ record, x, y }) => (
+        <Circle
+          key={record.id}
+          cx={scaleX(x)}
+          cy={scaleY(y)}
+          r={5}
+          fill={colors.surface}
+          stroke={colors.primary}
+          strokeWidth={2.5}
+        />
+      ))}
+    </Svg>
+  );
+}
+
+/** @param props.chart A result of `layOutGrowthChart`. */
+export function GrowthChart({ chart, label }) {
+  const height = useIsTablet() ? CHART_HEIGHTS.tablet : CHART_HEIGHTS.phone;
+  const [width, setWidth] = useState(0);
+  const { axisDates, dayCount } = chart;
   const dateFormat =
     strings.growth.axisDateFormats[
       dayCount < MIN_DAY_COUNT_FOR_MONTH_LABELS ? 'days' : 'months'
@@ -41,45 +87,9 @@ export function GrowthChart({ chart, label }) {
       aria-label={label}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Svg width={width} height={height}>
-        <Path
-          d={`${linePath}V${scaleY(0)}H${scaleX(points[0].x)}Z`}
-          fill={colors.primaryTint}
-          opacity={0.7}
-        />
-        {ticks.map(({ value, y }) => (
-          <G key={value} transform={`translate(0 ${scaleY(y)})`}>
-            <Line x1={VALUE_AXIS_WIDTH} x2={width} stroke={colors.border} />
-            <Text
-              y={4}
-              fill={colors.textMuted}
-              fontFamily={typography.caption.fontFamily}
-              fontSize={12}
-            >
-              {strings.growth.amounts({ [unit]: value })}
-            </Text>
-          </G>
-        ))}
-        <Path
-          d={linePath}
-          fill="none"
-          stroke={colors.primary}
-          strokeWidth={3}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-        {markedPoints.map(({ record, x, y }) => (
-          <Circle
-            key={record.id}
-            cx={scaleX(x)}
-            cy={scaleY(y)}
-            r={5}
-            fill={colors.surface}
-            stroke={colors.primary}
-            strokeWidth={2.5}
-          />
-        ))}
-      </Svg>
+      <View style={{ height }}>
+        {width > 0 && <Plot chart={chart} width={width} height={height} />}
+      </View>
       <View
         style={[
           styles.dateAxis,
