@@ -4,8 +4,8 @@ const {
   addObservation,
   createFamily,
   grantPlus,
+  lapsePlus,
   listRecords,
-  requestAnonymously,
 } = require('./support/api');
 const {
   expect,
@@ -30,12 +30,6 @@ async function openActivity(page, { title }) {
   await page.getByRole('searchbox').fill(title);
   await page.getByRole('button', { name: `${title},` }).tap();
 }
-
-const lapsePlus = owner =>
-  requestAnonymously('PUT', '/dev/subscription', {
-    userId: owner.user.id,
-    expiresAt: '2020-01-01T00:00:00Z',
-  });
 
 test('acceptance check 2: a second child without Plus opens the Paywall and is not created', async ({
   openPhone,

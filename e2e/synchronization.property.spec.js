@@ -117,7 +117,7 @@ function expectOwnNotesVisible({ client, expected }) {
   expect(notes).toHaveLength(Object.keys(expected.notes).length);
 }
 
-async function converge(phones) {
+async function waitForConvergence(phones) {
   for (const { client, faults } of phones) {
     faults.clearFaults();
     // The relaunch also proves that everything compared afterwards was on disk.
@@ -192,7 +192,7 @@ async function runScenario(steps) {
       });
       expectOwnNotesVisible(phone);
     }
-    await converge(phones);
+    await waitForConvergence(phones);
     for (const phone of phones) {
       const serverRecords = await fetchServerRecords(phone.subject);
       const listRecords = entityType =>

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import dayjs from 'dayjs';
 import { createStorage } from '../../src/storage';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/utils/createEmitter';
 
 const PRICE = '$4.99';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
-import { createEmitter } from './emitter';
+import { createEmitter } from '../../src/utils/createEmitter';
 
 const TOKEN_KEY = 'dev:pushToken';
 const POLL_INTERVAL_MS = 3000;

@@ -1,8 +1,7 @@
 // Each function returns a step, `(page, records) => Promise`. `records` is the result of the scenario's `createRecords`.
-const dayjs = require('dayjs');
 const sharp = require('sharp');
 const { openPhotoPicker } = require('../journal/journalPage');
-const { requestAnonymously } = require('../support/api');
+const api = require('../support/api');
 const { getVisibleText, test } = require('../support/fixtures');
 const { setDisplay, waitForLayout } = require('./displays');
 
@@ -61,10 +60,7 @@ const restoreRequests = () => page =>
 const lapsePlus =
   () =>
   (_page, { owner }) =>
-    requestAnonymously('PUT', '/dev/subscription', {
-      userId: owner.user.id,
-      expiresAt: dayjs().subtract(1, 'day').toISOString(),
-    });
+    api.lapsePlus(owner);
 
 const createJpeg = () =>
   sharp({

@@ -83,6 +83,13 @@ async function grantPlus(owner) {
   return owner.request('POST', '/family/plus', entitlement);
 }
 
+function lapsePlus(owner) {
+  return requestAnonymously('PUT', '/dev/subscription', {
+    userId: owner.user.id,
+    expiresAt: dayjs().subtract(1, 'day').toISOString(),
+  });
+}
+
 /** Returns the server's records of one entity type. */
 async function listRecords(account, entityType) {
   const { changes } = await account.request('GET', '/sync');
@@ -99,6 +106,7 @@ module.exports = {
   createAccount,
   createFamily,
   grantPlus,
+  lapsePlus,
   listRecords,
   requestAnonymously,
 };

@@ -1,76 +1,85 @@
-export { AccountEffects } from './AccountEffects';
-export { ActionSheet } from './ActionSheet';
-export { ActivityLinks } from './ActivityLinks';
-export { ActivityTile } from './ActivityTile';
+export { ActivityLinks } from './activities/ActivityLinks';
+export { ActivityRow } from './activities/ActivityRow';
+export { ActivityTile } from './activities/ActivityTile';
+export { ActivityUnavailableState } from './activities/ActivityUnavailableState';
+export { AreaLabel } from './activities/AreaLabel';
+export { HazardWarnings } from './activities/HazardWarnings';
+export { SafetyNotes } from './activities/SafetyNotes';
+export { ShelfItemSheet } from './activities/ShelfItemSheet';
+
+export { Button } from './controls/Button';
+export { ButtonRow } from './controls/ButtonRow';
+export { Checklist } from './controls/Checklist';
+export { Chip } from './controls/Chip';
+export { ChipRow } from './controls/ChipRow';
+export { CopyButton } from './controls/CopyButton';
 export {
-  ActivityUnavailableState,
-  isActivityReadable,
-} from './ActivityUnavailableState';
-export { AppText } from './AppText';
-export { AreaLabel } from './AreaLabel';
-export { Avatar } from './Avatar';
-export { Badge } from './Badge';
-export { Button } from './Button';
-export { ButtonRow } from './ButtonRow';
-export { Card } from './Card';
-export { Checklist } from './Checklist';
-export { ChildSwitcher } from './ChildSwitcher';
-export { Chip } from './Chip';
-export { ChipRow } from './ChipRow';
-export { Columns } from './Columns';
-export { Confirmation, ConfirmSheet } from './ConfirmSheet';
-export { CopyButton } from './CopyButton';
-export { DateTimeField } from './DateTimeField';
-export { DraftHeader } from './DraftHeader';
-export { EmptyState } from './EmptyState';
-export { Field } from './Field';
-export { FLOATING_BUTTON_CLEARANCE, FloatingButton } from './FloatingButton';
-export { FormFrame } from './FormFrame';
-export { FormScreen } from './FormScreen';
-export { FormTextField } from './FormTextField';
-export { HazardWarnings } from './HazardWarnings';
-export { HistoryLoadingState } from './HistoryLoadingState';
-export { Icon } from './Icon';
-export { IconButton } from './IconButton';
-export { ListGroup } from './ListGroup';
-export { ListRow } from './ListRow';
-export { LoadErrorState } from './LoadErrorState';
-export { LocalPhoto } from './LocalPhoto';
-export { NoChildState } from './NoChildState';
-export { Notice } from './Notice';
-export { NotificationPrompt } from './NotificationPrompt';
-export { ObservationAuthor } from './ObservationAuthor';
-export { ObservationList } from './ObservationList';
-export { ObservationPhoto } from './ObservationPhoto';
-export { PhotoPlaceholder } from './PhotoPlaceholder';
-export { PickerField } from './PickerField';
-export { PictureTile } from './PictureTile';
-export { ProgressBar } from './ProgressBar';
-export { ReadOnlyNotice } from './ReadOnlyNotice';
-export { SafetyNotes } from './SafetyNotes';
-export { SceneScreen } from './SceneScreen';
-export { Screen } from './Screen';
-export { ScreenHeader } from './ScreenHeader';
-export { ScreenTitle } from './ScreenTitle';
-export { SearchField } from './SearchField';
-export { SectionHeader } from './SectionHeader';
-export { SegmentedControl } from './SegmentedControl';
-export { Sheet } from './Sheet';
-export { ShelfItemSheet } from './ShelfItemSheet';
-export { Skeleton } from './Skeleton';
-export { SuccessorPicker } from './SuccessorPicker';
-export { SwitchRow } from './SwitchRow';
-export { SyncNotices } from './SyncNotices';
-export { TextField } from './TextField';
-export { Thumbnail } from './Thumbnail';
-export { TimeRangeFields } from './TimeRangeFields';
+  FLOATING_BUTTON_CLEARANCE,
+  FloatingButton,
+} from './controls/FloatingButton';
+export { IconButton } from './controls/IconButton';
+export { SearchField } from './controls/SearchField';
+export { SegmentedControl } from './controls/SegmentedControl';
+export { SwitchRow } from './controls/SwitchRow';
+
+export { AccountEffects } from './effects/AccountEffects';
+export { WidgetPublisher } from './effects/WidgetPublisher';
+
+export { ChildSwitcher } from './family/ChildSwitcher';
+export { ExportFirstButton } from './family/ExportFirstButton';
+export { NoChildState } from './family/NoChildState';
+export { NotificationPrompt } from './family/NotificationPrompt';
+export { ReadOnlyNotice } from './family/ReadOnlyNotice';
+export { SuccessorPicker } from './family/SuccessorPicker';
+
+export { DateTimeField } from './forms/DateTimeField';
+export { DraftHeader } from './forms/DraftHeader';
+export { Field } from './forms/Field';
+export { FormFrame } from './forms/FormFrame';
+export { FormScreen } from './forms/FormScreen';
+export { FormTextField } from './forms/FormTextField';
+export { TextField } from './forms/TextField';
+export { TimeRangeFields } from './forms/TimeRangeFields';
+
+export { Columns } from './layout/Columns';
+export { ListGroup } from './layout/ListGroup';
+export { ListRow } from './layout/ListRow';
+export { SceneScreen } from './layout/SceneScreen';
+export { Screen } from './layout/Screen';
+export { ScreenHeader } from './layout/ScreenHeader';
+export { ScreenTitle } from './layout/ScreenTitle';
+export { SectionHeader } from './layout/SectionHeader';
+export { VirtualList } from './layout/VirtualList';
+
+export { LocalPhoto } from './observations/LocalPhoto';
+export { ObservationAuthor } from './observations/ObservationAuthor';
+export { ObservationList } from './observations/ObservationList';
+export { ObservationPhoto } from './observations/ObservationPhoto';
+export { PhotoPlaceholder } from './observations/PhotoPlaceholder';
+
+export { Confirmation, ConfirmSheet } from './overlays/ConfirmSheet';
+export { Sheet } from './overlays/Sheet';
 export {
-  hideToast,
   showToast,
   ToastHost,
   useToastSuppression,
-} from './ToastHost';
-export { Touchable } from './Touchable';
-export { UnsentChangesNotice } from './UnsentChangesNotice';
-export { VirtualList } from './VirtualList';
-export { WidgetPublisher } from './WidgetPublisher';
+} from './overlays/ToastHost';
+
+export { AppText } from './primitives/AppText';
+export { Avatar } from './primitives/Avatar';
+export { Badge } from './primitives/Badge';
+export { Card } from './primitives/Card';
+export { Icon } from './primitives/Icon';
+export { PictureTile } from './primitives/PictureTile';
+export { ProgressBar } from './primitives/ProgressBar';
+export { Thumbnail } from './primitives/Thumbnail';
+export { Touchable } from './primitives/Touchable';
+
+export { EmptyState } from './status/EmptyState';
+export { HistoryLoadingState } from './status/HistoryLoadingState';
+export { LoadErrorState } from './status/LoadErrorState';
+export { MissingRecordState } from './status/MissingRecordState';
+export { Notice } from './status/Notice';
+export { Skeleton } from './status/Skeleton';
+export { SyncNotices } from './status/SyncNotices';
+export { UnsentChangesNotice } from './status/UnsentChangesNotice';

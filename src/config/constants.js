@@ -9,6 +9,8 @@ export const CLOCK_INTERVAL_MS = MINUTE_MS;
 export const TOKEN_RENEWAL_AGE_MS = 24 * 60 * MINUTE_MS;
 
 export const MAX_INTERNAL_ERROR_COUNT = 5;
+export const MAX_PHOTO_EDGE_PIXELS = 1600;
+export const PHOTO_JPEG_QUALITY = 0.8;
 export const MAX_PHOTO_FAILURE_COUNT = 3;
 export const PHOTO_RETRY_DELAY_MS = 3 * SECOND_MS;
 

@@ -1,5 +1,5 @@
 /** Entity types that stay small. The store indexes them by id. */
-export const TABLE_ENTITY_TYPES = [
+const TABLE_ENTITY_TYPES = [
   'family',
   'member',
   'child',

@@ -5,6 +5,10 @@ export const isPlusActive = (family, now) =>
 export const isActivityLocked = (activity, hasPlus) =>
   !activity.isFree && !hasPlus;
 
+/** False also for an activity that Plus has unlocked but whose steps are not downloaded yet. */
+export const isActivityReadable = activity =>
+  Boolean(activity && !activity.isLocked && activity.steps?.length);
+
 export const isChildReadOnly = (child, hasPlus) => !child.freeSlot && !hasPlus;
 
 export const canAddChild = (children, hasPlus) =>

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 
-export const ENVIRONMENTS = ['0-3', '3-6'];
-export const THIRD_BIRTHDAY_MONTHS = 36;
+const THIRD_BIRTHDAY_MONTHS = 36;
 export const SIXTH_BIRTHDAY_MONTHS = 72;
 
 /** Returns completed months. A birth day that a month lacks counts as its last day. */

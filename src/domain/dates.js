@@ -8,6 +8,9 @@ const MILLISECONDS_PER_MINUTE = 60 * 1000;
 /** Returns the calendar date of an instant in the phone's time zone. */
 export const formatLocalDate = instant => dayjs(instant).format(DATE_FORMAT);
 
+/** Returns 'HH:mm' for an instant in the phone's time zone. */
+export const formatLocalTime = instant => dayjs(instant).format('HH:mm');
+
 /** Returns local noon, because a clock change can skip local midnight. */
 export const parseLocalDate = date => dayjs(date).hour(12).toDate();
 

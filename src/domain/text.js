@@ -24,7 +24,7 @@ export function validateText(text, limit) {
 }
 
 /** Removes the differences that search ignores: case, accents and apostrophe style. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   // The first search visits every note, and most notes need none of the replacements.
   if (!NON_ASCII_CHARACTER.test(text)) {
     return text.toLowerCase();

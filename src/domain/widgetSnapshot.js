@@ -1,15 +1,12 @@
 import { strings } from '../translations';
-import { WEEKDAYS } from './schedule';
+import { hasSchoolOn, WEEKDAYS } from './schedule';
 
-function getSchoolLine(
-  { schoolStart, schoolEnd, schoolWeekdays },
-  weekday,
-  formatTimeRange,
-) {
+function getSchoolLine(child, weekday, formatTimeRange) {
+  const { schoolStart, schoolEnd } = child;
   if (!schoolStart) {
     return '';
   }
-  return schoolWeekdays.includes(weekday)
+  return hasSchoolOn(child, weekday)
     ? strings.device.widget.schoolHours(formatTimeRange(schoolStart, schoolEnd))
     : strings.device.widget.noSchool;
 }

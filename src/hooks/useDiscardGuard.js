@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { ConfirmSheet } from '../components/ConfirmSheet';
+import { ConfirmSheet } from '../components/overlays/ConfirmSheet';
 import { strings } from '../translations';
 
 /**

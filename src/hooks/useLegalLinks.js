@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { showToast } from '../components/ToastHost';
+import { showToast } from '../components/overlays/ToastHost';
 import { useServices } from '../services/ServicesContext';
 import { strings } from '../translations';
 

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { showToast } from '../components/ToastHost';
+import { showToast } from '../components/overlays/ToastHost';
 import { getErrorMessage, strings } from '../translations';
 
 /**

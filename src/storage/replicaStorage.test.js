@@ -7,7 +7,7 @@ import {
 } from '../testing/records';
 import { createStorage } from '.';
 
-const toChange = (entityType, record) => ({
+const buildChange = (entityType, record) => ({
   entityType,
   entityId: record.id,
   record,
@@ -15,7 +15,7 @@ const toChange = (entityType, record) => ({
 
 const buildNoteChanges = count =>
   Array.from({ length: count }, (_, index) =>
-    toChange('observation', buildObservation({ id: `note-${index}` })),
+    buildChange('observation', buildObservation({ id: `note-${index}` })),
   );
 
 const openReplica = (keyValueStorage, user = buildUser()) =>
@@ -53,7 +53,7 @@ it('keeps every row under 500 KB with the largest possible records', async () =>
   const text = '\u0001'.repeat(1000);
   const { keyValueStorage } = await createStoredReplica(
     Array.from({ length: 300 }, () =>
-      toChange('weeklyReflection', buildReflection({ text })),
+      buildChange('weeklyReflection', buildReflection({ text })),
     ),
   );
   const rowSizes = Array.from(keyValueStorage.rows.values(), row =>
@@ -70,7 +70,7 @@ it('writes about as many bytes for a new note at 20,000 notes as at 200', async 
     const multiSet = jest.spyOn(keyValueStorage, 'multiSet');
     await writePage(
       replica,
-      [toChange('observation', buildObservation({ id: 'new' }))],
+      [buildChange('observation', buildObservation({ id: 'new' }))],
       'second',
     );
     return JSON.stringify(multiSet.mock.calls).length;
@@ -102,7 +102,7 @@ it('replaces an edited record instead of adding a copy', async () => {
     buildNoteChanges(120),
   );
   const editedNote = buildObservation({ id: 'note-3', note: 'Edited.' });
-  await writePage(replica, [toChange('observation', editedNote)], 'second');
+  await writePage(replica, [buildChange('observation', editedNote)], 'second');
   const records = await readAllRecords(openReplica(keyValueStorage));
   expect(records.filter(record => record.id === 'note-3')).toEqual([
     editedNote,
@@ -120,7 +120,7 @@ it.each([{ id: 'user-2' }, { familyId: 'family-2' }])(
   'shows no records to %j',
   async overrides => {
     const { keyValueStorage } = await createStoredReplica([
-      toChange('child', buildChild()),
+      buildChange('child', buildChild()),
     ]);
     expect(
       await readAllRecords(openReplica(keyValueStorage, buildUser(overrides))),

@@ -1,7 +1,7 @@
 // Builders for API records. Their defaults describe one family: an owner and a four-year-old.
 import { getUtcOffsetMinutes } from '../domain';
 
-export const USER_ID = 'user-1';
+const USER_ID = 'user-1';
 export const FAMILY_ID = 'family-1';
 export const CHILD_ID = 'child-1';
 export const ACTIVITY_ID = 'pouring-water';
@@ -103,18 +103,6 @@ export const buildActivity = overrides => ({
   observationPrompt: 'Does the pouring slow down near the end?',
   easierVariation: 'Use less water.',
   harderVariation: 'Pour into three glasses.',
-  ...overrides,
-});
-
-export const buildExercise = ({
-  id = 'counting-exercise',
-  ...overrides
-} = {}) => ({
-  id,
-  title: 'Counting',
-  kind: 'counting',
-  assetRef: id,
-  relatedActivityIds: [ACTIVITY_ID],
   ...overrides,
 });
 

@@ -1,17 +1,10 @@
+import { createEmitter } from '../utils/createEmitter';
 import { createMemoryPhotoFiles, createMemoryStorage } from './deviceDoubles';
 
 /** Returns a mock subscribe function. `emit(value)` calls its current listeners. */
 function createSubscriptionMock() {
-  const listeners = new Set();
-  const subscribe = jest.fn(listener => {
-    listeners.add(listener);
-    return () => {
-      listeners.delete(listener);
-    };
-  });
-  return Object.assign(subscribe, {
-    emit: value => listeners.forEach(listener => listener(value)),
-  });
+  const { emit, subscribe } = createEmitter();
+  return Object.assign(jest.fn(subscribe), { emit });
 }
 
 const createAsyncMock = result => jest.fn(async () => result);

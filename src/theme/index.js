@@ -9,5 +9,5 @@ export {
 } from './layout';
 export { materialColors } from './materialColors';
 export { palette } from './palette';
-export { fontFamilies, typography } from './typography';
+export { fontFamilies, maxCompactFontScale, typography } from './typography';
 export { createStyles, useTheme } from './useTheme';

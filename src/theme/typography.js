@@ -5,6 +5,9 @@ export const fontFamilies = {
   semibold: 'Figtree-SemiBold',
 };
 
+/** The largest scale of text in a bar, a badge or another part that does not scroll or wrap freely. */
+export const maxCompactFontScale = 1.4;
+
 export const typography = {
   display: { fontFamily: fontFamilies.display, fontSize: 38, lineHeight: 46 },
   title: { fontFamily: fontFamilies.display, fontSize: 30, lineHeight: 36 },

@@ -5,12 +5,13 @@ import { strings } from '../translations';
 // A date without a clock change, so every time of day exists on it.
 const REFERENCE_DATE = '2001-01-15';
 
+/** Returns a Date whose local time of day is the `HH:mm` time. */
+export const parseTime = time => dayjs(`${REFERENCE_DATE} ${time}`).toDate();
+
 /** Formats an `HH:mm` time in the phone's 12- or 24-hour style. */
 export function formatTime(time) {
   const [{ uses24hourClock }] = getCalendars();
-  return dayjs(`${REFERENCE_DATE} ${time}`).format(
-    uses24hourClock ? 'H:mm' : 'h:mm A',
-  );
+  return dayjs(parseTime(time)).format(uses24hourClock ? 'H:mm' : 'h:mm A');
 }
 
 export function formatTimeRange(start, end) {

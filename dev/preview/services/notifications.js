@@ -1,4 +1,4 @@
-import { createEmitter } from '../../fakes/emitter';
+import { createEmitter } from '../../../src/utils/createEmitter';
 
 const REQUESTED_KEY = 'notifications/requested';
 const LAUNCH_PRESS_KEY = 'notifications/launchPress';

@@ -1,5 +1,7 @@
-const MAX_EDGE_PIXELS = 1600;
-const JPEG_QUALITY = 0.8;
+import {
+  MAX_PHOTO_EDGE_PIXELS,
+  PHOTO_JPEG_QUALITY,
+} from '../../../src/config/constants';
 
 /** Resolves with the chosen file, or null when the browser's dialog is dismissed. */
 function chooseFile(source) {
@@ -21,7 +23,7 @@ async function encodePhoto(file) {
   const bitmap = await createImageBitmap(file);
   const scale = Math.min(
     1,
-    MAX_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height),
+    MAX_PHOTO_EDGE_PIXELS / Math.max(bitmap.width, bitmap.height),
   );
   const canvas = new OffscreenCanvas(
     Math.round(bitmap.width * scale),
@@ -30,7 +32,10 @@ async function encodePhoto(file) {
   canvas.getContext('2d').drawImage(bitmap, 0, 0, canvas.width, canvas.height);
   bitmap.close();
   return URL.createObjectURL(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
+    await canvas.convertToBlob({
+      type: 'image/jpeg',
+      quality: PHOTO_JPEG_QUALITY,
+    }),
   );
 }
 

@@ -1,12 +1,8 @@
-import { getBody } from '../httpClient';
-
 /** @import * as Schema from '../generated/schema' */
 
 export const createChildEndpoints = http => ({
   /** @param {Schema.ChildCreate} body */
   createChild: (body, options) => http.post('/children', body, options),
-  /** @type {(id: string) => Promise<Schema.ChildRead>} */
-  getChild: id => http.get(`/children/${id}`).then(getBody),
   /** @param {Schema.ChildUpdate} body */
   updateChild: (id, body) => http.patch(`/children/${id}`, body),
   deleteChild: id => http.delete(`/children/${id}`),

@@ -9,7 +9,6 @@ import {
   ChildSwitcher,
   Columns,
   HazardWarnings,
-  isActivityReadable,
   ReadOnlyNotice,
   SafetyNotes,
   SceneScreen,
@@ -18,6 +17,7 @@ import {
   ScreenTitle,
   SectionHeader,
 } from '../../components';
+import { isActivityReadable } from '../../domain';
 import { selectActivityById, selectSelectedChild } from '../../state';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';

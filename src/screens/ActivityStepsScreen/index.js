@@ -7,12 +7,12 @@ import {
   Button,
   ButtonRow,
   HazardWarnings,
-  isActivityReadable,
   ProgressBar,
   SafetyNotes,
   Screen,
   ScreenHeader,
 } from '../../components';
+import { isActivityReadable } from '../../domain';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { Scene } from '../../illustrations';
 import { selectActivityById, selectSelectedChild } from '../../state';

@@ -7,7 +7,6 @@ import {
   SegmentedControl,
   VirtualList,
 } from '../../components';
-import { ENVIRONMENTS } from '../../domain';
 import { useColumnCount } from '../../hooks/useColumnCount';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { spacing } from '../../theme';
@@ -16,10 +15,6 @@ import { CatalogEmptyState } from './components/CatalogEmptyState';
 import { CatalogFilters } from './components/CatalogFilters';
 import { useCatalogSearch } from './hooks/useCatalogSearch';
 
-const ENVIRONMENT_OPTIONS = ENVIRONMENTS.map(value => ({
-  value,
-  label: strings.children.environments[value],
-}));
 const TILE_MARGIN = spacing.md / 2;
 
 const renderTile = ({ item }) => (
@@ -45,7 +40,7 @@ export function CatalogScreen() {
           <SegmentedControl
             isInline
             label={strings.activities.ages}
-            options={ENVIRONMENT_OPTIONS}
+            options={strings.children.environments}
             value={search.environment}
             onChange={search.setEnvironment}
           />

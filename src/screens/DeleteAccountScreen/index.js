@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   Button,
   ConfirmSheet,
+  ExportFirstButton,
   ListGroup,
   ListRow,
   LoadErrorState,
@@ -33,7 +34,7 @@ function EffectRow({ illustration, ...rowProps }) {
   );
 }
 
-export function DeleteAccountScreen({ navigation }) {
+export function DeleteAccountScreen() {
   const dispatch = useDispatch();
   const { familyId } = useSelector(selectUser);
   const family = useSelector(selectFamily);
@@ -99,14 +100,7 @@ export function DeleteAccountScreen({ navigation }) {
       />
       <UnsentChangesNotice />
       <SuccessorPicker succession={succession} />
-      {family && (
-        <Button
-          variant="secondary"
-          icon="download-outline"
-          label={strings.children.exportFirst}
-          onPress={() => navigation.navigate('Export')}
-        />
-      )}
+      {family && <ExportFirstButton />}
       <Button
         variant="danger"
         label={strings.settings.deleteMyAccount}

@@ -25,10 +25,6 @@ import { getChangedFields } from '../../utils/getChangedFields';
 import { MeasurementFields } from './components/MeasurementFields';
 import { getFormValues, getRecordFields } from './growthFormValues';
 
-const UNIT_OPTIONS = Object.entries(strings.growth.unitSystems).map(
-  ([value, label]) => ({ value, label }),
-);
-
 export function GrowthFormScreen({ route }) {
   const dispatch = useDispatch();
   const today = useSelector(selectToday);
@@ -111,7 +107,7 @@ export function GrowthFormScreen({ route }) {
       <Field label={strings.growth.units}>
         <SegmentedControl
           label={strings.growth.units}
-          options={UNIT_OPTIONS}
+          options={strings.growth.unitSystems}
           value={unitSystem}
           onChange={changeUnitSystem}
         />

@@ -23,10 +23,6 @@ import { strings } from '../../translations';
 import { GrowthRow } from './components/GrowthRow';
 import { GrowthSummary } from './components/GrowthSummary';
 
-const MEASURE_OPTIONS = Object.entries(strings.growth.measures).map(
-  ([value, label]) => ({ value, label }),
-);
-
 export function GrowthScreen({ navigation }) {
   const child = useSelector(selectSelectedChild);
   const records = useSelector(state => selectGrowthRecords(state, child?.id));
@@ -45,7 +41,7 @@ export function GrowthScreen({ navigation }) {
           <SegmentedControl
             isInline
             label={strings.growth.measure}
-            options={MEASURE_OPTIONS}
+            options={strings.growth.measures}
             value={measure}
             onChange={setChosenMeasure}
           />

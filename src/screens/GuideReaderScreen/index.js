@@ -2,7 +2,7 @@ import { useSelector } from 'react-redux';
 import {
   ActivityLinks,
   AppText,
-  EmptyState,
+  MissingRecordState,
   SceneScreen,
   Screen,
   ScreenHeader,
@@ -13,7 +13,7 @@ import { selectGuideById, selectGuides } from '../../state';
 import { strings } from '../../translations';
 import { GuideBody } from './components/GuideBody';
 
-export function GuideReaderScreen({ navigation, route }) {
+export function GuideReaderScreen({ route }) {
   const guides = useSelector(selectGuides);
   const guide = useSelector(state =>
     selectGuideById(state, route.params.guideId),
@@ -22,12 +22,9 @@ export function GuideReaderScreen({ navigation, route }) {
   if (!guide) {
     return (
       <Screen header={<ScreenHeader />}>
-        <EmptyState
-          illustration="deleted"
+        <MissingRecordState
           title={strings.guides.missingTitle}
           message={strings.guides.missingMessage}
-          actionLabel={strings.common.done}
-          onAction={() => navigation.goBack()}
         />
       </Screen>
     );

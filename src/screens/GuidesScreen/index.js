@@ -20,10 +20,6 @@ import { selectGuides, selectGuidesStatus } from '../../state';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';
 
-const TOPIC_OPTIONS = Object.entries(strings.guides.topics).map(
-  ([value, label]) => ({ value, label }),
-);
-
 const CARD_MARGIN = 5;
 const MAX_GRID_FONT_SCALE = 1.5;
 
@@ -71,7 +67,7 @@ export function GuidesScreen({ navigation }) {
             <ScreenTitle title={strings.guides.title} />
             <SegmentedControl
               label={strings.guides.topic}
-              options={TOPIC_OPTIONS}
+              options={strings.guides.topics}
               value={topic}
               onChange={setTopic}
             />

@@ -11,7 +11,7 @@ import {
 import { INVITE_CODE_LENGTH, isInviteCodeComplete } from '../../domain';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { joinFamily } from '../../state';
-import { fontFamilies } from '../../theme';
+import { fontFamilies, maxCompactFontScale } from '../../theme';
 import { strings } from '../../translations';
 
 const validateCode = code =>
@@ -52,7 +52,7 @@ export function JoinFamilyScreen() {
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxCompactFontScale}
         onSubmitEditing={submitForm}
         inputStyle={styles.code}
       />

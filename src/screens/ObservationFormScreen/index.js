@@ -1,8 +1,8 @@
-import { useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { NoChildState, Screen, ScreenHeader } from '../../components';
 import { findObservationDraft } from '../../domain';
 import { useHasEverBeenTrue } from '../../hooks/useHasEverBeenTrue';
+import { useInitialSelection } from '../../hooks/useInitialSelection';
 import {
   selectChildren,
   selectDrafts,
@@ -13,9 +13,8 @@ import { OrphanedDraft } from './components/OrphanedDraft';
 
 export function ObservationFormScreen({ route }) {
   const { observationId, activityId, date } = route.params ?? {};
-  const store = useStore();
-  const [draft] = useState(() =>
-    findObservationDraft(selectDrafts(store.getState()), {
+  const draft = useInitialSelection(state =>
+    findObservationDraft(selectDrafts(state), {
       observationId,
       activityId,
     }),

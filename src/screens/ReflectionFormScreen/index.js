@@ -1,7 +1,6 @@
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import {
   DraftHeader,
   FormFrame,
@@ -17,6 +16,7 @@ import {
 } from '../../domain';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormDraft } from '../../hooks/useFormDraft';
+import { useInitialSelection } from '../../hooks/useInitialSelection';
 import { closeScreen } from '../../navigation/closeScreen';
 import {
   clearDraft,
@@ -30,7 +30,7 @@ import {
 import { strings } from '../../translations';
 import { formatWeekRange } from '../../utils/format';
 
-function readInitialState(state, childId, weekStart) {
+function selectInitialState(state, childId, weekStart) {
   const conflict = selectReflectionConflict(state, childId, weekStart);
   const initialDraft = getInitialReflectionDraft({
     reflection: selectReflection(state, childId, weekStart),
@@ -47,11 +47,10 @@ function readInitialState(state, childId, weekStart) {
 export function ReflectionFormScreen({ navigation, route }) {
   const { childId, weekStart } = route.params;
   const dispatch = useDispatch();
-  const store = useStore();
   const child = useSelector(state => selectChildById(state, childId));
   // Read once: a text that arrives during editing must cause a conflict, not replace the input.
-  const [{ childName, conflict, initialDraft }] = useState(() =>
-    readInitialState(store.getState(), childId, weekStart),
+  const { childName, conflict, initialDraft } = useInitialSelection(state =>
+    selectInitialState(state, childId, weekStart),
   );
   const { baseText } = initialDraft;
 

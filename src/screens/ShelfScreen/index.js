@@ -26,10 +26,6 @@ const SECTIONS = {
   finished: FinishedItems,
   materials: MaterialList,
 };
-const SECTION_OPTIONS = Object.keys(SECTIONS).map(value => ({
-  value,
-  label: strings.shelf.sections[value],
-}));
 
 function ShelfContent({ scrollViewRef }) {
   const child = useSelector(selectSelectedChild);
@@ -52,7 +48,7 @@ function ShelfContent({ scrollViewRef }) {
       <ReadOnlyNotice child={child} />
       <SegmentedControl
         label={strings.shelf.title}
-        options={SECTION_OPTIONS}
+        options={strings.shelf.sections}
         value={sectionName}
         onChange={setSectionName}
       />

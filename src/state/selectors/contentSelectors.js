@@ -41,7 +41,7 @@ export const selectIsCatalogStale = createSelector(
     ),
 );
 
-export const selectExercises = state =>
+const selectExercises = state =>
   state.content.catalog.lists.exercises ?? NO_RECORDS;
 
 export const selectExerciseById = (state, exerciseId) =>

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { hasPhoto } from '../../domain';
 import { selectObservationWeeks } from '../optimistic/observations';
 import {
   selectAllGrowthRecords,
@@ -50,9 +51,7 @@ export const selectChildRecordCounts = createSelector(
     const observations = filterByChild(Object.values(weeks).flat(), childId);
     return {
       observationCount: observations.length,
-      photoCount: observations.filter(
-        observation => observation.photoState !== 'none',
-      ).length,
+      photoCount: observations.filter(hasPhoto).length,
       shelfItemCount: filterByChild(shelfItems, childId).length,
       growthRecordCount: growthRecords.length,
       scheduleEntryCount: scheduleEntries.length,

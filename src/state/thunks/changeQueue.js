@@ -68,11 +68,3 @@ export function assertChildWritable(state, childId) {
     );
   }
 }
-
-/** Returns the defined values of `fields` that differ from `record`, or null if none does. */
-export function getChangedFields(record, fields) {
-  const entries = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && value !== record?.[name],
-  );
-  return entries.length > 0 ? Object.fromEntries(entries) : null;
-}

@@ -4,16 +4,13 @@ import {
   getRecordTimestamp,
   getUtcOffsetMinutes,
 } from '../../domain';
+import { getChangedFields } from '../../utils/getChangedFields';
 import { listUnsentUploads } from '../operations';
 import { selectObservationWeeks } from '../optimistic/observations';
 import { selectObservationById } from '../selectors/observationSelectors';
 import { selectOperations } from '../selectors/queueSelectors';
 import { findRecordInWeek } from '../weekPartitions';
-import {
-  assertChildWritable,
-  enqueueOperations,
-  getChangedFields,
-} from './changeQueue';
+import { assertChildWritable, enqueueOperations } from './changeQueue';
 import { clearDraft } from './draftThunks';
 
 // The API's limit. Any earlier upload has long finished.

@@ -1,13 +1,10 @@
 import { cleanText } from '../../domain';
+import { getChangedFields } from '../../utils/getChangedFields';
 import {
   selectAllGrowthRecords,
   selectAllScheduleEntries,
 } from '../optimistic/records';
-import {
-  assertChildWritable,
-  enqueueOperations,
-  getChangedFields,
-} from './changeQueue';
+import { assertChildWritable, enqueueOperations } from './changeQueue';
 
 /** Returns an id for a form to reuse, so that submitting twice creates one record. */
 export const generateRecordId =
@@ -30,23 +27,17 @@ const enqueueCreate = (type, selectRecords, fields) => async dispatch => {
   return payload.id;
 };
 
-/** `getFields(record)` returns the payload without its id, or null to queue nothing. */
-const enqueueChange = (type, selectRecords, id, getFields = () => ({})) =>
+/** Queues an update of those `fields` that differ from the record's, or a deletion without `fields`. */
+const enqueueChange = (type, selectRecords, id, fields) =>
   enqueueOperations(state => {
     const record = findById(selectRecords(state), id);
     assertChildWritable(state, record?.childId);
-    const fields = getFields(record);
-    return fields
-      ? {
-          added: [
-            {
-              type,
-              payload: { ...fields, id },
-              context: { childId: record?.childId },
-            },
-          ],
-        }
-      : {};
+    const changedFields = fields && getChangedFields(record, fields);
+    if (changedFields && Object.keys(changedFields).length === 0) {
+      return {};
+    }
+    const context = { childId: record?.childId };
+    return { added: [{ type, payload: { ...changedFields, id }, context }] };
   });
 
 export const createGrowthRecord = ({
@@ -61,9 +52,7 @@ export const createGrowthRecord = ({
   });
 
 export const updateGrowthRecord = (id, fields) =>
-  enqueueChange('updateGrowthRecord', selectAllGrowthRecords, id, record =>
-    getChangedFields(record, fields),
-  );
+  enqueueChange('updateGrowthRecord', selectAllGrowthRecords, id, fields);
 
 export const deleteGrowthRecord = id =>
   enqueueChange('deleteGrowthRecord', selectAllGrowthRecords, id);
@@ -81,8 +70,11 @@ export const createScheduleEntry = fields =>
   );
 
 export const updateScheduleEntry = (id, fields) =>
-  enqueueChange('updateScheduleEntry', selectAllScheduleEntries, id, entry =>
-    getChangedFields(entry, cleanTitle(fields)),
+  enqueueChange(
+    'updateScheduleEntry',
+    selectAllScheduleEntries,
+    id,
+    cleanTitle(fields),
   );
 
 export const deleteScheduleEntry = id =>

@@ -65,7 +65,6 @@ export const children = {
   environmentHint: 'Set from the birth date. You can change it at any time.',
   environmentTooYoungHint:
     'For safety, suggestions come from 0–3 until the third birthday.',
-  schoolHours: 'School hours',
   schoolHoursDescription: 'For school, preschool or day care',
   schoolDays: 'School days',
   schoolDaysRequired: 'Choose at least one day.',

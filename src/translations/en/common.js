@@ -10,7 +10,6 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
   formerMember: 'Former member',
   loading: 'Loading',
   save: 'Save',

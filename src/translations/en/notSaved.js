@@ -24,7 +24,6 @@ export const notSaved = {
   },
   photo: 'The photo that was not saved',
   retry: 'Retry',
-  combine: 'Combine both',
   discardTitle: 'Discard this change?',
   discardMessage: 'It will be erased from this phone, with its text and photo.',
   emptyTitle: 'Nothing left to sort out',

@@ -27,7 +27,6 @@ export const plus = {
     'Plus is billed to your app store account and renews each month until you cancel in your store’s subscription settings, at least 24 hours before it renews.',
   confirmPurchase: 'Confirm purchase',
   restore: 'Restore purchases',
-  notNow: 'Not now',
   activated: 'Your family has Plus',
 
   offline: {

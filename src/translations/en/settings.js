@@ -21,7 +21,6 @@ export const settings = {
 
   records: 'Your records',
   units: 'Units for height and weight',
-  unitSystems: { metric: 'cm and kg', imperial: 'ft and lb' },
   export: 'Export records',
   exportDescription: 'Notes, photos and a journal to print',
 

@@ -28,7 +28,6 @@ export const today = {
   openShelf: 'Open shelf',
   emptySlot: 'Add an activity',
 
-  writeNote: 'Write a note',
   schedule: 'Schedule',
   guides: 'Guides',
 

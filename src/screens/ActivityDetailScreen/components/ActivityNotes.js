@@ -3,11 +3,8 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { AppText, Button, Card, SectionHeader } from '../../../components';
 import { getAuthorDate } from '../../../domain';
-import {
-  createObservationsSelector,
-  selectMemberById,
-  selectToday,
-} from '../../../state';
+import { useAuthorName } from '../../../hooks/useAuthorName';
+import { createObservationsSelector, selectToday } from '../../../state';
 import { strings } from '../../../translations';
 import { formatRelativeDate } from '../../../utils/format';
 
@@ -16,9 +13,7 @@ const PAGE_SIZE = 5;
 function NoteCard({ observation }) {
   const navigation = useNavigation();
   const today = useSelector(selectToday);
-  const author = useSelector(state =>
-    selectMemberById(state, observation.authorId),
-  );
+  const authorName = useAuthorName(observation);
   return (
     <Card
       onPress={() =>
@@ -27,8 +22,7 @@ function NoteCard({ observation }) {
     >
       <AppText>{observation.note}</AppText>
       <AppText variant="caption" color="textMuted">
-        {author?.displayName ?? strings.common.formerMember} ·{' '}
-        {formatRelativeDate(getAuthorDate(observation), today)}
+        {authorName} · {formatRelativeDate(getAuthorDate(observation), today)}
       </AppText>
     </Card>
   );

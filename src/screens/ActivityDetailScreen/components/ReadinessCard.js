@@ -6,10 +6,6 @@ import { selectReadiness, setReadiness } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const READINESS_OPTIONS = Object.entries(strings.activities.readiness).map(
-  ([value, label]) => ({ value, label }),
-);
-
 export function ReadinessCard({ child, activity }) {
   const write = useQueuedWrite();
   const readiness = useSelector(state =>
@@ -35,7 +31,7 @@ export function ReadinessCard({ child, activity }) {
       {child && (
         <SegmentedControl
           label={strings.activities.markReadiness}
-          options={READINESS_OPTIONS}
+          options={strings.activities.readiness}
           value={readiness}
           disabled={child.isReadOnly}
           onChange={value => write(setReadiness(child.id, activity.id, value))}

@@ -1,18 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { DateTimeField, Field, SegmentedControl } from '../../../components';
-import {
-  ENVIRONMENTS,
-  getAgeMonths,
-  suggestEnvironment,
-} from '../../../domain';
+import { getAgeMonths, suggestEnvironment } from '../../../domain';
 import { selectToday } from '../../../state';
 import { strings } from '../../../translations';
-
-const ENVIRONMENT_OPTIONS = ENVIRONMENTS.map(value => ({
-  value,
-  label: strings.children.environments[value],
-}));
 
 export function AgeFields({ disabled }) {
   const today = useSelector(selectToday);
@@ -63,7 +54,7 @@ export function AgeFields({ disabled }) {
       >
         <SegmentedControl
           label={strings.children.environment}
-          options={ENVIRONMENT_OPTIONS}
+          options={strings.children.environments}
           value={environment.value}
           onChange={environment.onChange}
           disabled={disabled}

@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, ConfirmSheet, showToast } from '../../../components';
+import {
+  ConfirmSheet,
+  ExportFirstButton,
+  showToast,
+} from '../../../components';
 import { deleteChild, selectChildRecordCounts } from '../../../state';
 import { strings } from '../../../translations';
 
@@ -17,11 +21,6 @@ export function DeleteChildSheet({ child, onClose }) {
     showToast(strings.children.deleted(child.name));
   }
 
-  function openExport() {
-    onClose();
-    navigation.navigate('Export');
-  }
-
   return (
     <ConfirmSheet
       title={strings.children.deleteTitle(child.name)}
@@ -30,12 +29,7 @@ export function DeleteChildSheet({ child, onClose }) {
       onConfirm={deleteProfile}
       onClose={onClose}
     >
-      <Button
-        variant="secondary"
-        icon="download-outline"
-        label={strings.children.exportFirst}
-        onPress={openExport}
-      />
+      <ExportFirstButton onBeforeOpen={onClose} />
     </ConfirmSheet>
   );
 }

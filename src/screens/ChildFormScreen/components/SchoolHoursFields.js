@@ -61,7 +61,7 @@ export function SchoolHoursFields({ disabled }) {
     <ListGroup>
       <SwitchRow
         icon="school-outline"
-        title={strings.children.schoolHours}
+        title={strings.schedule.schoolHours}
         description={strings.children.schoolHoursDescription}
         value={hasSchoolHours.value}
         onChange={hasSchoolHours.onChange}

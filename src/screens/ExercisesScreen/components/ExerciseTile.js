@@ -8,7 +8,11 @@ import { strings } from '../../../translations';
 import { formatRelativeDate } from '../../../utils/format';
 import { KIND_AREAS } from '../kindAreas';
 
-function ExerciseTileView({ exerciseId, onOpen, style }) {
+export const ExerciseTile = memo(function ExerciseTile({
+  exerciseId,
+  onOpen,
+  style,
+}) {
   const { colors } = useTheme();
   const today = useSelector(selectToday);
   const openedDate = useSelector(
@@ -41,6 +45,4 @@ function ExerciseTileView({ exerciseId, onOpen, style }) {
       )}
     </PictureTile>
   );
-}
-
-export const ExerciseTile = memo(ExerciseTileView);
+});

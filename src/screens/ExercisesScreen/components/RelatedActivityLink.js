@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AppText, IconButton, Thumbnail, Touchable } from '../../../components';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { useRelatedActivity } from '../../../hooks/useRelatedActivity';
-import { createStyles, spacing } from '../../../theme';
+import { createStyles, maxCompactFontScale, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
 export function RelatedActivityLink({ exerciseId, onDismiss }) {
@@ -35,7 +35,7 @@ export function RelatedActivityLink({ exerciseId, onDismiss }) {
           <AppText
             variant="caption"
             color="textMuted"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxCompactFontScale}
           >
             {caption}
           </AppText>
@@ -43,7 +43,7 @@ export function RelatedActivityLink({ exerciseId, onDismiss }) {
             variant="bodyStrong"
             color="primary"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={maxCompactFontScale}
           >
             {activity.title}
           </AppText>

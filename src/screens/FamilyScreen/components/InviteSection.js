@@ -12,7 +12,7 @@ import {
   Notice,
   SectionHeader,
 } from '../../../components';
-import { MAX_MEMBER_COUNT } from '../../../domain';
+import { formatLocalTime, MAX_MEMBER_COUNT } from '../../../domain';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../services/ServicesContext';
 import {
@@ -35,7 +35,7 @@ function ValidInvite({ family }) {
   const expiry = dayjs(family.inviteCodeExpiresAt);
   const validUntil = strings.family.validUntil(
     expiry.format(strings.family.validUntilFormat),
-    formatTime(expiry.format('HH:mm')),
+    formatTime(formatLocalTime(expiry)),
   );
 
   return (

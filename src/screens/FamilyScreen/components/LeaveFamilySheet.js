@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Button,
   ConfirmSheet,
+  ExportFirstButton,
   Notice,
   SuccessorPicker,
   UnsentChangesNotice,
@@ -12,7 +11,6 @@ import { leaveFamily, selectIsPlusActive, selectMembers } from '../../../state';
 import { strings } from '../../../translations';
 
 export function LeaveFamilySheet({ family, onClose }) {
-  const navigation = useNavigation();
   const dispatch = useDispatch();
   const succession = useOwnerSuccession();
   const isOnlyMember = useSelector(selectMembers).length === 1;
@@ -21,11 +19,6 @@ export function LeaveFamilySheet({ family, onClose }) {
   async function confirmLeaving() {
     await succession.transferToSuccessor();
     await dispatch(leaveFamily());
-  }
-
-  function openExport() {
-    onClose();
-    navigation.navigate('Export');
   }
 
   return (
@@ -57,14 +50,7 @@ export function LeaveFamilySheet({ family, onClose }) {
           message={strings.family.billingMessage}
         />
       )}
-      {isOnlyMember && (
-        <Button
-          variant="secondary"
-          icon="download-outline"
-          label={strings.children.exportFirst}
-          onPress={openExport}
-        />
-      )}
+      {isOnlyMember && <ExportFirstButton onBeforeOpen={onClose} />}
     </ConfirmSheet>
   );
 }

@@ -28,7 +28,7 @@ function EmptyInboxContent() {
         onAction: () => navigateToTabScreen(navigation, 'FamilyTab', 'Family'),
       }
     : {
-        actionLabel: strings.today.writeNote,
+        actionLabel: strings.journal.writeNote,
         onAction: () => navigation.navigate('ObservationForm'),
       };
   return (

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import dayjs from 'dayjs';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { AppText, Avatar, Card } from '../../../components';
+import { formatLocalTime } from '../../../domain';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useQueuedWrite } from '../../../hooks/useQueuedWrite';
 import { Scene } from '../../../illustrations';
@@ -57,7 +57,7 @@ export const InboxRow = memo(function InboxRow({ item }) {
     state => selectItemText(state, item),
     shallowEqual,
   );
-  const time = formatTime(dayjs(item.createdAt).format('HH:mm'));
+  const time = formatTime(formatLocalTime(item.createdAt));
 
   const picture = actorName ? (
     <Avatar name={actorName} size={PICTURE_SIZE} />

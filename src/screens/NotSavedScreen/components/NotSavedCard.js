@@ -75,7 +75,10 @@ export function NotSavedCard({ item }) {
           onPress={() => setIsConfirmingDiscard(true)}
         />
         {item.errorCode === 'reflection_conflict' ? (
-          <Button label={strings.notSaved.combine} onPress={openWeeklyReview} />
+          <Button
+            label={strings.reflections.combine}
+            onPress={openWeeklyReview}
+          />
         ) : (
           <Button
             label={strings.notSaved.retry}

@@ -2,11 +2,17 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Card, Chip, ChipRow, Field, IconButton } from '../../../components';
+import {
+  ActivityRow,
+  Card,
+  Chip,
+  ChipRow,
+  Field,
+  IconButton,
+} from '../../../components';
 import { selectShelfItems } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ActivityRow } from './ActivityRow';
 import { ActivitySheet } from './ActivitySheet';
 
 /** Shows the linked `activity`. Without one, the child's shelf is one tap away and the catalog two. */

@@ -2,6 +2,7 @@ import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
+  ActivityRow,
   AppText,
   EmptyState,
   Icon,
@@ -19,7 +20,6 @@ import {
 } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
-import { ActivityRow } from './ActivityRow';
 
 const createSection = (heading, activities) =>
   activities.length > 0 ? [{ id: heading, heading }, ...activities] : [];

@@ -28,11 +28,7 @@ export function ObservationDetails({ observation, child }) {
       <ReadOnlyNotice child={child} />
       <Card isFlush>
         {hasPhoto(observation) && (
-          <ObservationPhoto
-            observation={observation}
-            size="full"
-            aspectRatio={4 / 3}
-          />
+          <ObservationPhoto observation={observation} size="full" />
         )}
         <View style={styles.body}>
           <AppText selectable variant="bodyLarge">

@@ -2,20 +2,24 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Button, Notice, Skeleton } from '../../../components';
 import { selectIsOffline } from '../../../state';
-import { spacing, typography } from '../../../theme';
+import { maxCompactFontScale, spacing, typography } from '../../../theme';
 import { strings } from '../../../translations';
 import { useStorePrice } from '../hooks/useStorePrice';
 
 function PriceRow({ price }) {
   return (
     <View style={styles.priceRow}>
-      <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+      <AppText variant="heading" maxFontSizeMultiplier={maxCompactFontScale}>
         {price}
-        <AppText maxFontSizeMultiplier={1.4}>
+        <AppText maxFontSizeMultiplier={maxCompactFontScale}>
           {strings.plus.pricePeriod}
         </AppText>
       </AppText>
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={maxCompactFontScale}
+      >
         {strings.plus.cancelAnyTime}
       </AppText>
     </View>

@@ -12,10 +12,6 @@ import { selectUnitSystem, setUnitSystem } from '../../../state';
 import { spacing } from '../../../theme';
 import { strings } from '../../../translations';
 
-const UNIT_OPTIONS = Object.entries(strings.settings.unitSystems).map(
-  ([value, label]) => ({ value, label }),
-);
-
 export function RecordsSection() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -27,7 +23,7 @@ export function RecordsSection() {
         <Field label={strings.settings.units} style={styles.unitField}>
           <SegmentedControl
             label={strings.settings.units}
-            options={UNIT_OPTIONS}
+            options={strings.growth.unitSystems}
             value={unitSystem}
             onChange={value => dispatch(setUnitSystem(value))}
           />

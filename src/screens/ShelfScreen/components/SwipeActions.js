@@ -1,11 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
 import { useShelfActions } from '../../../hooks/useShelfActions';
-import { radii, useTheme } from '../../../theme';
+import { maxCompactFontScale, radii, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 
 const WIDTH = 160;
-const MAX_FONT_SCALE = 1.4;
 
 function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
   return (
@@ -18,7 +17,7 @@ function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
       <AppText
         variant="label"
         color={color}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxCompactFontScale}
       >
         {label}
       </AppText>
@@ -34,7 +33,7 @@ export function SwipeActions({ item, hasSwiped }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { finishActivity, removeActivity } = useShelfActions(item.childId);
-  const width = WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const width = WIDTH * Math.min(fontScale, maxCompactFontScale);
 
   return (
     <View aria-hidden style={[styles.actions, { width }]}>

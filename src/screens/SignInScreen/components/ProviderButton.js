@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText, Icon, Touchable } from '../../../components';
-import { radii, spacing, useTheme } from '../../../theme';
+import { maxCompactFontScale, radii, spacing, useTheme } from '../../../theme';
 import { strings } from '../../../translations';
 import { GoogleLogo } from './GoogleLogo';
 
@@ -53,7 +53,7 @@ export function ProviderButton({ provider, isLoading, ...touchableProps }) {
       {isLoading ? <ActivityIndicator aria-hidden color={color} /> : logo}
       <AppText
         variant="bodyStrong"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxCompactFontScale}
         style={[styles.label, { color }]}
       >
         {label}

@@ -13,7 +13,13 @@ import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { Cutout } from '../../../illustrations';
 import { selectCatalogStatus, selectShelfItems } from '../../../state';
-import { createStyles, palette, radii, spacing } from '../../../theme';
+import {
+  createStyles,
+  maxCompactFontScale,
+  palette,
+  radii,
+  spacing,
+} from '../../../theme';
 import { strings } from '../../../translations';
 
 const PLANK_HEIGHT = 8;
@@ -37,7 +43,7 @@ function ShelfSlot({ label, isLocked, onPress, children }) {
         variant="label"
         align="center"
         numberOfLines={3}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxCompactFontScale}
       >
         {label}
       </AppText>

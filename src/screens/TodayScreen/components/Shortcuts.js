@@ -9,7 +9,7 @@ import { strings } from '../../../translations';
 const SHORTCUTS = [
   {
     routeName: 'ObservationForm',
-    label: strings.today.writeNote,
+    label: strings.journal.writeNote,
     icon: 'create-outline',
     color: 'accent',
     illustration: 'emptyJournal',

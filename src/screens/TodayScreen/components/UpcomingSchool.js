@@ -1,8 +1,11 @@
-import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { AppText, Icon } from '../../../components';
-import { getUpcomingSchoolBlock, getWeekday } from '../../../domain';
+import {
+  formatLocalTime,
+  getUpcomingSchoolBlock,
+  getWeekday,
+} from '../../../domain';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { selectNow, selectToday } from '../../../state';
@@ -33,7 +36,7 @@ export function UpcomingSchool({ child }) {
   const block = getUpcomingSchoolBlock(
     child,
     getWeekday(today),
-    dayjs(now).format('HH:mm'),
+    formatLocalTime(now),
   );
   if (!block) {
     return null;

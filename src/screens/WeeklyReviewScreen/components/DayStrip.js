@@ -5,7 +5,12 @@ import { AppText, Card, Touchable } from '../../../components';
 import { getWeekday } from '../../../domain';
 import { useWeekOverhang } from '../../../hooks/useWeekOverhang';
 import { selectToday } from '../../../state';
-import { createStyles, radii, spacing } from '../../../theme';
+import {
+  createStyles,
+  maxCompactFontScale,
+  radii,
+  spacing,
+} from '../../../theme';
 import { strings } from '../../../translations';
 import { useAreaColor } from '../hooks/useAreaColor';
 
@@ -29,10 +34,14 @@ function Day({ date, areas, isToday, onPress }) {
       onPress={onPress}
       style={[styles.day, isToday && styles.today]}
     >
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        maxFontSizeMultiplier={maxCompactFontScale}
+      >
         {weekday[0]}
       </AppText>
-      <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={maxCompactFontScale}>
         {dayjs(date).date()}
       </AppText>
       <View style={styles.dots}>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { AppText, Card, ListRow, Thumbnail } from '../../../components';
+import { ActivityRow, AppText, Card } from '../../../components';
 import { getAuthorDate, getWeekday } from '../../../domain';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { spacing } from '../../../theme';
@@ -18,16 +18,10 @@ export function ShelfChanges({ shelfChanges }) {
         {strings.weeklyReview.shelfTitle}
       </AppText>
       {shelfChanges.map(({ activity, events }) => (
-        <ListRow
+        <ActivityRow
           key={activity.id}
-          leading={
-            <Thumbnail
-              scene={activity.illustration}
-              area={activity.area}
-              size={48}
-            />
-          }
-          title={activity.title}
+          activity={activity}
+          thumbnailSize={48}
           description={events.map(describeEvent).join(' · ')}
           onPress={() => openActivity(activity)}
           style={styles.row}

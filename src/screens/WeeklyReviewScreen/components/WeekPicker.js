@@ -12,7 +12,7 @@ import {
 import { useIsNarrowScreen } from '../../../hooks/useIsNarrowScreen';
 import { useServices } from '../../../services/ServicesContext';
 import { selectToday, selectWeekObservations } from '../../../state';
-import { spacing } from '../../../theme';
+import { maxCompactFontScale, spacing } from '../../../theme';
 import { strings } from '../../../translations';
 import { formatWeekRange } from '../../../utils/format';
 
@@ -43,7 +43,11 @@ export function WeekPicker({ childId, weekStart, onChange }) {
         onPress={() => setIsDialogOpen(true)}
         style={styles.title}
       >
-        <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
+        <AppText
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={maxCompactFontScale}
+        >
           {sunday.isSame(today, 'year')
             ? strings.weeklyReview.title
             : strings.weeklyReview.titleWithYear(sunday.year())}{' '}

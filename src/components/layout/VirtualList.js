@@ -1,0 +1,29 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+
+// FlashList mounts rows for twice its draw distance beyond the viewport.
+const INITIAL_DRAW_DISTANCE = 50;
+const SCROLLING_DRAW_DISTANCE = 250;
+// By default it fills the viewport two rows at a time, with a layout pass for each pair.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
+
+/**
+ * A FlashList that mounts little more than the visible rows until it is first scrolled,
+ * so that its screen opens sooner.
+ */
+export function VirtualList(listProps) {
+  const [hasScrolled, setHasScrolled] = useState(false);
+  return (
+    <FlashList
+      drawDistance={
+        hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE
+      }
+      onScroll={() => setHasScrolled(true)}
+      overrideProps={OVERRIDE_PROPS}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
