@@ -6,7 +6,11 @@ const sharp = require('sharp');
 
 const state = require('../../src/state');
 const { createMemoryPhotoFiles } = require('../../src/testing/deviceDoubles');
+const { createNetworkError } = require('../support/faultInjector');
 const { createNodeClient } = require('../support/nodeClient');
+
+// A kill rarely falls between a commit and its response, so responses are also dropped.
+const WRITES_PER_DROPPED_RESPONSE = 100;
 
 const sendRequest = axios.getAdapter('http');
 
@@ -64,6 +68,7 @@ async function createPhone({ apis }) {
     replayCount: 0,
   };
   let requestCount = 0;
+  let writeCount = 0;
 
   function selectApiUrl() {
     const readyApis = apis.filter(api => api.isReady());
@@ -78,6 +83,10 @@ async function createPhone({ apis }) {
         baseURL: selectApiUrl(),
       });
       if (config.idempotencyKey) {
+        writeCount += 1;
+        if (writeCount % WRITES_PER_DROPPED_RESPONSE === 0) {
+          throw createNetworkError(config);
+        }
         phone.acknowledgedKeys.add(config.idempotencyKey);
         phone.sessionTokens.add(config.sessionToken);
       }

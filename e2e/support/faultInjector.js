@@ -97,4 +97,4 @@ function createFaultInjector() {
   };
 }
 
-module.exports = { NETWORK_FAULTS, createFaultInjector };
+module.exports = { NETWORK_FAULTS, createFaultInjector, createNetworkError };

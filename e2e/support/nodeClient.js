@@ -30,7 +30,9 @@ const createDevIdentity = (apiUrl, subject, displayName) => ({
 });
 
 // In Node an 'error' event without a listener throws. The app handles the 'close' that follows.
-const openWebSocket = url => new WebSocket(url).on('error', () => {});
+// With compression, `ws` delivers one message per event loop turn, and signals pile up.
+const openWebSocket = url =>
+  new WebSocket(url, { perMessageDeflate: false }).on('error', () => {});
 
 /**
  * Starts the app's data layer in Node, as one signed-in phone on the API at `apiUrl`.
