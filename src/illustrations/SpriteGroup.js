@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G } from 'react-native-svg';
 import { palette } from '../theme';
 import * as sprites from './sprites';
@@ -34,8 +35,8 @@ function PlacedSprite({ placement }) {
  * A placement's `sprite` is a library name or a component.
  * The origin is the center of the tabletop and y is negative upward.
  */
-export function SpriteGroup({ scene }) {
+export const SpriteGroup = memo(function SpriteGroup({ scene }) {
   return scene.map((placement, index) => (
     <PlacedSprite key={index} placement={placement} />
   ));
-}
+});

@@ -62,10 +62,7 @@ export function CurrentItems({ child, scrollViewRef }) {
         data={items}
         keyExtractor={getActivityId}
         renderItem={({ item }) => (
-          <SortableShelfRow
-            item={item}
-            onOpenMenu={() => setSheetActivityId(item.activityId)}
-          />
+          <SortableShelfRow item={item} onOpenMenu={setSheetActivityId} />
         )}
         onDragEnd={({ data, fromIndex, toIndex }) =>
           fromIndex !== toIndex && reorderActivities(data.map(getActivityId))

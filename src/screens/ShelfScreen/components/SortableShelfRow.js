@@ -1,14 +1,23 @@
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Sortable from 'react-native-sortables';
+import { shallowEqual } from 'react-redux';
 import { IconButton } from '../../../components';
 import { strings } from '../../../translations';
 import { ShelfRow } from './ShelfRow';
 import { SwipeActions } from './SwipeActions';
 
+// Each step of a write's synchronization replaces every item with a copy.
+const arePropsEqual = (previous, next) =>
+  shallowEqual(previous.item, next.item) &&
+  previous.onOpenMenu === next.onOpenMenu;
+
 /** Holding the handle drags the row; tapping it opens a menu with the same actions as the gestures. */
-export function SortableShelfRow({ item, onOpenMenu }) {
+export const SortableShelfRow = memo(function SortableShelfRow({
+  item,
+  onOpenMenu,
+}) {
   const [hasSwiped, setHasSwiped] = useState(false);
   // A new function would make Swipeable replace its gesture during the swipe.
   const recordSwipe = useCallback(() => setHasSwiped(true), []);
@@ -19,7 +28,7 @@ export function SortableShelfRow({ item, onOpenMenu }) {
         variant="plain"
         icon="reorder-two-outline"
         label={strings.shelf.arrange(item.activity.title)}
-        onPress={onOpenMenu}
+        onPress={() => onOpenMenu(item.activityId)}
         style={styles.handle}
       />
     </Sortable.Handle>
@@ -38,7 +47,7 @@ export function SortableShelfRow({ item, onOpenMenu }) {
       <ShelfRow item={item} trailing={handle} />
     </Swipeable>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   container: { overflow: 'visible' },

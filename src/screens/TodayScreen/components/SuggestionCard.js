@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
@@ -20,7 +21,12 @@ import { strings } from '../../../translations';
 
 const PICTURE_HEIGHTS = { phone: 134, tablet: 220 };
 
-export function SuggestionCard({ child, activity, reason, width }) {
+export const SuggestionCard = memo(function SuggestionCard({
+  child,
+  activity,
+  reason,
+  width,
+}) {
   const isLargeText = useIsLargeText();
   const pictureHeight = useIsTablet()
     ? PICTURE_HEIGHTS.tablet
@@ -90,7 +96,7 @@ export function SuggestionCard({ child, activity, reason, width }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
