@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { FormProvider } from 'react-hook-form';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { closeScreen } from '../../navigation/closeScreen';
 import { ScreenHeader } from '../layout/ScreenHeader';
 import { DeleteButton } from './DeleteButton';
 import { FormFrame } from './FormFrame';
@@ -28,7 +29,7 @@ export function FormScreen({
   async function closeAfter(change) {
     await change;
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   const saving = useAsyncAction(values => closeAfter(onSave(values)));

@@ -9,6 +9,7 @@ import {
 import { LIMITS } from '../../domain';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { closeScreen } from '../../navigation/closeScreen';
 import { selectUser, updateProfile } from '../../state';
 import { strings } from '../../translations';
 
@@ -22,7 +23,7 @@ export function DisplayNameScreen({ navigation }) {
   const update = useAsyncAction(async values => {
     await dispatch(updateProfile(values));
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   });
   const submitForm = handleSubmit(update.run);
 

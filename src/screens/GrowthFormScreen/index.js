@@ -44,7 +44,11 @@ export function GrowthFormScreen({ route }) {
     name: 'date',
     rules: {
       validate: {
-        isNotInFuture: value => value <= today || strings.growth.dateInFuture,
+        // A member in a later time zone may have saved a date that is still ahead here.
+        isNotInFuture: value =>
+          value <= today ||
+          value === record?.date ||
+          strings.growth.dateInFuture,
         isNotBeforeBirth: value =>
           value >= child.birthDate ||
           strings.growth.dateBeforeBirth(child.name),

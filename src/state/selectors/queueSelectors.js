@@ -62,4 +62,5 @@ export const selectNotSavedItems = createListSelector(
 export const selectHasUnsentChanges = state =>
   selectPendingCount(state) > 0 ||
   selectNotSavedItems(state).length > 0 ||
-  listUnsentTexts([], selectDrafts(state)).length > 0;
+  listUnsentTexts([], selectDrafts(state)).length > 0 ||
+  Object.values(selectDrafts(state)).some(draft => draft.photoFileName);

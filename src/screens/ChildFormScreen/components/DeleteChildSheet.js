@@ -5,6 +5,7 @@ import {
   ExportFirstButton,
   showToast,
 } from '../../../components';
+import { closeScreen } from '../../../navigation/closeScreen';
 import { deleteChild, selectChildRecordCounts } from '../../../state';
 import { strings } from '../../../translations';
 
@@ -17,7 +18,7 @@ export function DeleteChildSheet({ child, onClose }) {
 
   async function deleteProfile() {
     await dispatch(deleteChild(child.id));
-    navigation.goBack();
+    closeScreen(navigation);
     showToast(strings.children.deleted(child.name));
   }
 
