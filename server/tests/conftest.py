@@ -97,11 +97,11 @@ def database(runtime):
 def override_services(app, runtime):
     """Replace services of the API for one test. Returns the resulting runtime."""
 
-    def override(**services):
+    def replace_services(**services):
         app.state.runtime = replace(runtime, services=replace(runtime.services, **services))
         return app.state.runtime
 
-    return override
+    return replace_services
 
 
 @pytest.fixture

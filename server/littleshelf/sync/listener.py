@@ -18,7 +18,7 @@ RECONNECT_DELAY_SECONDS = 1
 logger = logging.getLogger(__name__)
 
 
-class Subscription:
+class ChangeSubscription:
     """The pending signal of one WebSocket. Signals that arrive before it is sent coalesce."""
 
     def __init__(self) -> None:
@@ -34,11 +34,11 @@ class ChangeListener:
     def __init__(self, database_url: str) -> None:
         url = make_url(database_url).set(drivername="postgresql")
         self._connection_url = url.render_as_string(hide_password=False)
-        self._subscriptions: dict[str, set[Subscription]] = defaultdict(set)
+        self._subscriptions: dict[str, set[ChangeSubscription]] = defaultdict(set)
 
     @contextmanager
-    def subscribe(self, *, family_id: UUID, user_id: UUID) -> Iterator[Subscription]:
-        subscription = Subscription()
+    def subscribe(self, *, family_id: UUID, user_id: UUID) -> Iterator[ChangeSubscription]:
+        subscription = ChangeSubscription()
         # The first signal covers whatever happened before the subscription existed.
         subscription.notify(needs_access_check=True)
         payloads = [str(family_id), str(user_id)]

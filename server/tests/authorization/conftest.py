@@ -25,8 +25,8 @@ def create_caller(client, database, family, owner, member):
 
 
 @pytest.fixture
-async def options_by_route(settings, identity_provider, family, owner, member):
-    """The httpx options of a valid request, for the routes that need any."""
+async def request_options(route, settings, identity_provider, family, owner, member):
+    """The httpx options of a valid request for `route`."""
     child_id = family.child_id
     json_bodies = {
         "POST /auth/apple": identity_provider.issue_token("apple", "ana").model_dump(),
@@ -36,7 +36,6 @@ async def options_by_route(settings, identity_provider, family, owner, member):
         "POST /families": {"name": "The Okafors"},
         "POST /families/join": {"code": family.invite_code},
         "PUT /families/{id}/owner": {"userId": member.user_id},
-        "POST /family/plus": await set_store_expiry(owner),
         "POST /children": bodies.build_child(),
         "PATCH /children/{id}": {"name": "Theo"},
         "PUT /children/{id}/readiness/{activityId}": {"value": "ready"},
@@ -51,21 +50,22 @@ async def options_by_route(settings, identity_provider, family, owner, member):
         "PATCH /schedule-entries/{id}": {"title": "Music"},
         "PATCH /inbox-items/{id}": {"read": True},
     }
-    unsubscribe_query = httpx.URL(build_unsubscribe_url(owner.user_id, settings)).params
-    return {
-        **{route: {"json": body} for route, body in json_bodies.items()},
-        "POST /auth/{provider}/callback": {"data": {"error": "access_denied"}},
-        "POST /observations/{id}/photo": {
-            "files": {"file": ("photo.jpg", SMALL_PHOTO, "image/jpeg")}
-        },
-        "GET /sync/epoch": {"params": {"cursor": (await owner.pull_page())["cursor"]}},
-        "GET /mail/unsubscribe": {"params": unsubscribe_query},
-        "POST /mail/unsubscribe": {"params": unsubscribe_query},
-    }
+    match route:
+        case "POST /auth/{provider}/callback":
+            return {"data": {"error": "access_denied"}}
+        case "POST /family/plus":
+            return {"json": await set_store_expiry(owner)}
+        case "POST /observations/{id}/photo":
+            return {"files": {"file": ("photo.jpg", SMALL_PHOTO, "image/jpeg")}}
+        case "GET /sync/epoch":
+            return {"params": {"cursor": (await owner.pull_page())["cursor"]}}
+        case "GET /mail/unsubscribe" | "POST /mail/unsubscribe":
+            return {"params": httpx.URL(build_unsubscribe_url(owner.user_id, settings)).params}
+    return {"json": json_bodies.get(route)}
 
 
 @pytest.fixture
-async def send_request(route, family, options_by_route):
+async def send_request(route, family, request_options):
     """Send a caller's valid request for `route`, addressed to `family`."""
     await family.grant_plus()
     method, path_template = route.split()
@@ -76,4 +76,4 @@ async def send_request(route, family, options_by_route):
         weekStart="2024-03-04",
         provider="google",
     )
-    return lambda caller: caller.request(method, path, **options_by_route.get(route, {}))
+    return lambda caller: caller.request(method, path, **request_options)

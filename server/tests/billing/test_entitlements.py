@@ -11,8 +11,7 @@ from tests.support.replica import Replica
 
 
 async def is_activity_locked(caller):
-    activities = parse_json(await caller.get("/catalog"))["activities"]
-    return next(item["isLocked"] for item in activities if item["id"] == PLUS_ACTIVITY_ID)
+    return (await caller.fetch_activities_by_id())[PLUS_ACTIVITY_ID]["isLocked"]
 
 
 async def test_purchase_allows_a_second_child(owner):

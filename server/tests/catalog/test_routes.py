@@ -4,13 +4,8 @@ from tests.support.bodies import FREE_ACTIVITY_ID, OTHER_FREE_ACTIVITY_ID, PLUS_
 from tests.support.callers import parse_json
 
 
-async def fetch_activities(caller):
-    activities = parse_json(await caller.get("/catalog"))["activities"]
-    return {activity["id"]: activity for activity in activities}
-
-
 async def test_activities_are_in_catalog_order(owner):
-    assert list(await fetch_activities(owner)) == [
+    assert list(await owner.fetch_activities_by_id()) == [
         OTHER_FREE_ACTIVITY_ID,
         FREE_ACTIVITY_ID,
         PLUS_ACTIVITY_ID,
@@ -18,7 +13,7 @@ async def test_activities_are_in_catalog_order(owner):
 
 
 async def test_free_activity_is_complete_without_plus(owner):
-    activity = (await fetch_activities(owner))[FREE_ACTIVITY_ID]
+    activity = (await owner.fetch_activities_by_id())[FREE_ACTIVITY_ID]
 
     assert (activity["isLocked"], activity["steps"]) == (
         False,
@@ -34,7 +29,7 @@ async def test_no_paid_text_is_sent_without_plus(owner):
 
 
 async def test_locked_activity_keeps_its_safety_notes(owner):
-    activity = (await fetch_activities(owner))[PLUS_ACTIVITY_ID]
+    activity = (await owner.fetch_activities_by_id())[PLUS_ACTIVITY_ID]
 
     assert activity["isLocked"]
     assert (activity["hazards"], activity["safety"]) == (["sharp"], ["Use a blunt needle."])
@@ -43,13 +38,13 @@ async def test_locked_activity_keeps_its_safety_notes(owner):
 async def test_plus_unlocks_activities_for_every_member(family, member):
     await family.grant_plus()
 
-    assert (await fetch_activities(member))[PLUS_ACTIVITY_ID]["steps"] == ["Paid step."]
+    assert (await member.fetch_activities_by_id())[PLUS_ACTIVITY_ID]["steps"] == ["Paid step."]
 
 
 async def test_lapse_locks_activities_again(family, owner):
     await family.expire_plus()
 
-    assert (await fetch_activities(owner))[PLUS_ACTIVITY_ID]["steps"] == []
+    assert (await owner.fetch_activities_by_id())[PLUS_ACTIVITY_ID]["steps"] == []
 
 
 @pytest.mark.parametrize("path", ["/catalog", "/guides"])

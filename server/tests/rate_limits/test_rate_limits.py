@@ -49,15 +49,23 @@ async def count_statuses(requests):
     return Counter(response.status_code for response in await asyncio.gather(*requests))
 
 
-async def test_write_601_is_refused_with_the_limit_and_a_delay(owner, set_request_count):
+async def test_write_601_is_refused(owner, set_request_count):
     await set_request_count(owner, "writes", 599)
+
     assert (await send_write(owner)).status_code == 200
+    assert parse_error(await send_write(owner)) == (429, "rate_limited")
 
-    response = await send_write(owner)
 
-    assert parse_error(response) == (429, "rate_limited")
-    assert "600 writes per 60 seconds" in response.json()["message"]
-    assert 1 <= int(response.headers["Retry-After"]) <= 3600
+async def test_refusal_names_the_limit(owner, set_request_count):
+    await set_request_count(owner, "writes", 600)
+
+    assert "600 writes per 60 seconds" in (await send_write(owner)).json()["message"]
+
+
+async def test_retry_after_is_within_the_window(owner, set_request_count):
+    await set_request_count(owner, "writes", 600, time_remaining=timedelta(seconds=3600))
+
+    assert 1 <= int((await send_write(owner)).headers["Retry-After"]) <= 3600
 
 
 async def test_writes_resume_in_the_next_window(owner, set_request_count):

@@ -34,6 +34,10 @@ class Caller:
             change["record"] for change in page["changes"] if change["entityType"] == entity_type
         ]
 
+    async def fetch_activities_by_id(self):
+        activities = parse_json(await self.get("/catalog"))["activities"]
+        return {activity["id"]: activity for activity in activities}
+
 
 async def sign_in(client, *, subject=None, display_name="Mom", provider="google", **token_options):
     subject = subject or uuid4().hex
