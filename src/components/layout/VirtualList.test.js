@@ -7,6 +7,8 @@ const ROW_LABELS = Array.from({ length: 100 }, (_, index) => `Row ${index}`);
 
 const renderRow = ({ item }) => <Text>{item}</Text>;
 
+jest.useFakeTimers();
+
 async function renderList() {
   render(
     <VirtualList testID="list" data={ROW_LABELS} renderItem={renderRow} />,

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildActivity,
@@ -8,6 +7,7 @@ import {
   buildShelfItem,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const renderDetail = options =>
   renderApp({

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { pressControl } from '../../testing/pressControl';
+import { screen } from '@testing-library/react-native';
 import { buildActivity } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { enterText, pressControl } from '../../testing/userActions';
 
 const ACTIVITIES = [
   buildActivity(),
@@ -46,7 +46,7 @@ test.each([
 });
 
 test('a search with matches only in the other environment leads to them', async () => {
-  fireEvent.changeText(screen.getByRole('searchbox'), 'rattle');
+  await enterText('Search by name or material', 'rattle');
 
   await pressControl('Show 1 for ages 0–3');
 

@@ -1,15 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMemberScenario } from '../../testing/familyScenarios';
-import { pickDateTime } from '../../testing/pickDateTime';
-import { pressControl } from '../../testing/pressControl';
 import { buildObservation, CHILD_ID } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../testing/userActions';
 
 const renderNewChild = () => renderApp({ records: { child: [] } });
 const renderEditChild = options =>
   renderApp({ screen: 'ChildForm', params: { childId: CHILD_ID }, ...options });
-const typeName = name =>
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
 
 test('the birth date suggests the environment', async () => {
   const { services } = await renderNewChild();
@@ -21,7 +22,7 @@ test('the birth date suggests the environment', async () => {
 
 test('a birth date picked at 21:00 is saved as that local date', async () => {
   const { server, services } = await renderNewChild();
-  typeName('Mia');
+  await enterText('Name', 'Mia');
   await pickDateTime(services, 'Birth date', '2022-09-01 21:00');
 
   await pressControl('Add child');
@@ -38,7 +39,7 @@ test.each([
   ['41-character', 'a'.repeat(41), 'Shorten this to 40 characters or fewer.'],
 ])('a %s name is refused', async (_kind, name, expectedMessage) => {
   await renderEditChild();
-  typeName(name);
+  await enterText('Name', name);
 
   await pressControl('Save');
 
@@ -47,7 +48,7 @@ test.each([
 
 test('an edit sends only the changed field', async () => {
   const { server } = await renderEditChild();
-  typeName('Mimi');
+  await enterText('Name', 'Mimi');
 
   await pressControl('Save');
 
@@ -60,8 +61,8 @@ test('an edit sends only the changed field', async () => {
 
 test('saving offline keeps the input', async () => {
   const { setConnected } = await renderEditChild();
-  typeName('Mimi');
-  setConnected(false);
+  await enterText('Name', 'Mimi');
+  await act(async () => setConnected(false));
 
   await pressControl('Save');
 
@@ -69,9 +70,30 @@ test('saving offline keeps the input', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Mimi');
 });
 
+test('a save that finishes after the form was closed leaves the next screen open', async () => {
+  const { navigation, server } = await renderEditChild();
+  let sendResponse;
+  server.respond(
+    'PATCH /children/:id',
+    () =>
+      new Promise(resolve => {
+        sendResponse = resolve;
+      }),
+  );
+  await enterText('Name', 'Mimi');
+  await pressControl('Save');
+  await pressControl('Close');
+  await pressControl('Discard');
+  await pressControl('Write a note');
+
+  await act(async () => sendResponse());
+
+  expect(navigation.getCurrentRoute().name).toBe('ObservationForm');
+});
+
 test('closing with unsaved input asks first', async () => {
   await renderEditChild();
-  typeName('Mimi');
+  await enterText('Name', 'Mimi');
 
   await pressControl('Close');
 
@@ -82,7 +104,7 @@ test('unsaved input disables the back swipe', async () => {
   const { navigation } = await renderEditChild();
   expect(navigation.getCurrentOptions().gestureEnabled).toBe(true);
 
-  typeName('Mimi');
+  await enterText('Name', 'Mimi');
 
   await waitFor(() =>
     expect(navigation.getCurrentOptions().gestureEnabled).toBe(false),

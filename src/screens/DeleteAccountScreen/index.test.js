@@ -4,9 +4,9 @@ import {
   buildOwnerScenario,
   GRANDMA_ID,
 } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import { buildUser, FAMILY_ID } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const renderDeletion = options =>
   renderApp({ screen: 'DeleteAccount', ...options });

@@ -6,9 +6,9 @@ import {
   buildOwnerScenario,
   GRANDMA_ID,
 } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import { buildChild, buildMember, CHILD_ID } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const EXPIRED_CODE = { inviteCodeExpiresAt: '2027-01-10T12:00:00Z' };
 

@@ -1,15 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays } from '../../domain';
-import { pickDateTime } from '../../testing/pickDateTime';
-import { pressControl } from '../../testing/pressControl';
 import { buildGrowthRecord } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../testing/userActions';
 
 const renderGrowth = (growthRecord = []) =>
   renderApp({ tab: 'FamilyTab', screen: 'Growth', records: { growthRecord } });
 
 async function saveWeight(text) {
-  fireEvent.changeText(screen.getByLabelText('Weight (kg)'), text);
+  await enterText('Weight (kg)', text);
   await pressControl('Save');
 }
 
@@ -82,10 +85,25 @@ test('a date before birth is refused', async () => {
   );
 });
 
+test('a record dated tomorrow by a member in a later time zone can be edited', async () => {
+  const { server } = await renderGrowth([
+    buildGrowthRecord({ date: '2027-01-14' }),
+  ]);
+  await pressControl(/Jan 14, 2027/);
+
+  await saveWeight('17');
+
+  await waitFor(() =>
+    expect(server.listRecords('growthRecord')).toMatchObject([
+      { weightKg: 17 },
+    ]),
+  );
+});
+
 test('switching units converts what was typed', async () => {
   await renderGrowth();
   await pressControl('Add record');
-  fireEvent.changeText(screen.getByLabelText('Weight (kg)'), '6.8');
+  await enterText('Weight (kg)', '6.8');
 
   await pressControl('ft and lb', 'radio');
 

@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectUnreadCount } from '../../state';
 import { buildOwnerScenario, DAD_ID } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import {
   buildInboxItem,
   buildObservation,
@@ -10,6 +9,7 @@ import {
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import { createServiceDoubles } from '../../testing/serviceDoubles';
+import { pressControl } from '../../testing/userActions';
 
 const OBSERVATION = buildObservation({ authorId: DAD_ID });
 const INBOX_ITEMS = [

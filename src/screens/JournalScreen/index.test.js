@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createObservation, importPhoto, synchronize } from '../../state';
 import { buildOwnerScenario, DAD_ID } from '../../testing/familyScenarios';
-import { enterText } from '../../testing/formInput';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildChild,
@@ -10,6 +8,7 @@ import {
   CHILD_ID,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { enterText, pressControl } from '../../testing/userActions';
 
 const OBSERVATIONS = [
   buildObservation({ note: 'She spilled nothing.', activityId: ACTIVITY_ID }),

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { createObservation } from '../../state';
-import { pressControl } from '../../testing/pressControl';
 import { CHILD_ID } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const NOTE = 'Poured without a spill.';
 

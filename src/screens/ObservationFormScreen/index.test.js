@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { selectDrafts, selectNotSavedItems, synchronize } from '../../state';
-import { enterText, pickDateTime } from '../../testing/formInput';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildActivity,
@@ -14,6 +12,11 @@ import {
   TEST_NOW,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../testing/userActions';
 
 const NOTE = 'She sang.';
 
@@ -81,8 +84,8 @@ describe('a new note', () => {
   test('can be backdated', async () => {
     const observedAt = new Date(2027, 0, 10, 17, 40);
     const app = await renderFilledForm();
-    await pickDateTime(app.services, /^Date/, observedAt);
-    await pickDateTime(app.services, /^Time/, observedAt);
+    await pickDateTime(app.services, 'Date', observedAt);
+    await pickDateTime(app.services, 'Time', observedAt);
     expect(await saveForm(app)).toMatchObject([
       { observedAt: observedAt.toISOString() },
     ]);
@@ -90,7 +93,7 @@ describe('a new note', () => {
 
   test('is refused when its time is in the future', async () => {
     const app = await renderFilledForm();
-    await pickDateTime(app.services, /^Time/, new Date(2027, 0, 13, 18));
+    await pickDateTime(app.services, 'Time', new Date(2027, 0, 13, 18));
     expect(await saveForm(app)).toEqual([]);
     expect(screen.getByRole('alert')).toHaveTextContent(
       'Choose an earlier time.',

@@ -5,9 +5,9 @@ import {
   DAD_ID,
   GRANDMA_ID,
 } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import { buildChild, buildObservation } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const renderObservation = (observation, { user, records } = {}) =>
   renderApp({

@@ -2,7 +2,6 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createBillingService } from '../../services/BillingService';
 import { buildMemberScenario } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildActivity,
@@ -10,6 +9,7 @@ import {
   PLUS,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const ACTIVITY_OPTIONS = {
   activities: [buildActivity({ isFree: false })],

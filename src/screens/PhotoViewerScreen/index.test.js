@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { synchronize } from '../../state';
-import { pressControl } from '../../testing/pressControl';
 import { buildObservation } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const OBSERVATION = buildObservation({
   photoState: 'uploaded',

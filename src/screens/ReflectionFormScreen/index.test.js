@@ -1,9 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectNotSavedItems, synchronize } from '../../state';
-import { enterText } from '../../testing/formInput';
-import { pressControl } from '../../testing/pressControl';
 import { buildReflection } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { enterText, pressControl } from '../../testing/userActions';
 
 const LOCAL_TEXT = 'Water held her longest.';
 const REMOTE_TEXT = 'A calm week.';

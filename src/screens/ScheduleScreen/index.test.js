@@ -1,9 +1,12 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
-import { pickDateTime } from '../../testing/pickDateTime';
-import { pressControl } from '../../testing/pressControl';
 import { buildScheduleEntry } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../testing/userActions';
 
 function renderSchedule({ uses24hourClock = false } = {}) {
   getCalendars.mockReturnValue([{ uses24hourClock }]);
@@ -42,7 +45,7 @@ test('an edit shows in the list', async () => {
   await renderSchedule();
   await pressControl(/Swimming/);
 
-  fireEvent.changeText(screen.getByLabelText('Title'), 'Dance');
+  await enterText('Title', 'Dance');
   await pressControl('Save');
 
   expect(

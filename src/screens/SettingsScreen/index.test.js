@@ -1,19 +1,23 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createObservation, selectUnitSystem } from '../../state';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createObservation, saveDraft, selectUnitSystem } from '../../state';
 import {
   buildMemberScenario,
   buildOwnerScenario,
 } from '../../testing/familyScenarios';
-import { pressControl } from '../../testing/pressControl';
 import { buildUser, CHILD_ID, PLUS } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import {
+  enterText,
+  pickDateTime,
+  pressControl,
+} from '../../testing/userActions';
 
 const renderSettings = options =>
   renderApp({ tab: 'FamilyTab', screen: 'Settings', ...options });
 
 async function submitName(name) {
   await pressControl('Change your name, Mom');
-  fireEvent.changeText(screen.getByLabelText('Name'), name);
+  await enterText('Name', name);
   await pressControl('Save');
 }
 
@@ -59,12 +63,7 @@ describe('reminder', () => {
     const { services } = await renderSettings({
       user: buildUser({ reminderEnabled: true }),
     });
-    await pressControl('Reminder time, 7:00 PM');
-    await act(async () =>
-      services.dateTimePicker.Dialog.mock.lastCall[0].onConfirm(
-        new Date(2027, 0, 13, 20, 15),
-      ),
-    );
+    await pickDateTime(services, 'Reminder time', '2027-01-13 20:15');
     await waitFor(() =>
       expect(
         services.notifications.scheduleDailyReminder,
@@ -155,6 +154,21 @@ describe('sign-out', () => {
     await pressControl(confirmLabel);
     await screen.findByText('Continue with Google');
     await waitFor(() => expect(server.listRequests(route)).toHaveLength(1));
+  });
+
+  test('a draft with only a photo adds a warning to the confirmation', async () => {
+    const { dispatch } = await renderSettings();
+    await act(() =>
+      dispatch(
+        saveDraft('observation-1', { note: '', photoFileName: 'photo.jpg' }),
+      ),
+    );
+
+    await pressControl('Sign out');
+
+    expect(
+      screen.getByText(/hasn’t reached your family yet/),
+    ).toBeOnTheScreen();
   });
 
   test('an unsent note adds a warning to the confirmation', async () => {

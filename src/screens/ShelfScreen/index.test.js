@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../testing/pressControl';
+import { ScrollView } from 'react-native';
 import { buildActivity, buildShelfItem } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const renderShelf = options =>
   renderApp({
@@ -10,6 +11,11 @@ const renderShelf = options =>
     records: { shelfItem: [buildShelfItem()] },
     ...options,
   });
+
+// Reanimated subscribes to scroll events by native view tag, which the ScrollView mock lacks.
+beforeAll(() => {
+  ScrollView.prototype.getScrollableNode.mockReturnValue(1);
+});
 
 test('an empty shelf leads to the activities', async () => {
   const { navigation } = await renderShelf({ records: {} });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl } from '../../testing/pressControl';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 test('a user without a family goes to Family Setup', async () => {
   await renderApp({ user: null });

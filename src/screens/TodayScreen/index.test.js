@@ -1,6 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectReadiness, selectShelfItems, synchronize } from '../../state';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildChild,
@@ -8,6 +7,7 @@ import {
   CHILD_ID,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pressControl } from '../../testing/userActions';
 
 const renderThirdBirthday = () =>
   renderApp({

@@ -1,6 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { pickDateTime } from '../../testing/formInput';
-import { pressControl } from '../../testing/pressControl';
 import {
   ACTIVITY_ID,
   buildChild,
@@ -9,6 +7,7 @@ import {
   buildShelfEvent,
 } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
+import { pickDateTime, pressControl } from '../../testing/userActions';
 
 const renderReview = records =>
   renderApp({ tab: 'JournalTab', screen: 'WeeklyReview', records });
@@ -59,7 +58,7 @@ test('Previous week shows that week’s notes', async () => {
 
 test('picking a date shows its week', async () => {
   const { services } = await renderReview();
-  await pickDateTime(services, /^Choose a week/, new Date(2027, 0, 2));
+  await pickDateTime(services, 'Choose a week', new Date(2027, 0, 2));
   expect(screen.getByText('Dec 28 – Jan 3')).toBeOnTheScreen();
 });
 
