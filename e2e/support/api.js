@@ -108,5 +108,4 @@ module.exports = {
   grantPlus,
   lapsePlus,
   listRecords,
-  requestAnonymously,
 };
