@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMemberScenario } from '../../testing/familyScenarios';
-import { buildObservation, CHILD_ID } from '../../testing/records';
+import { buildChild, buildObservation, CHILD_ID } from '../../testing/records';
 import { renderApp } from '../../testing/renderApp';
 import {
   enterText,
@@ -56,6 +56,19 @@ test('an edit sends only the changed field', async () => {
     expect(server.listRequests(`PATCH /children/${CHILD_ID}`)[0].body).toEqual({
       name: 'Mimi',
     }),
+  );
+});
+
+test('a birth date saved in a later time zone does not block an edit', async () => {
+  const { server } = await renderEditChild({
+    records: { child: [buildChild({ birthDate: '2027-01-14' })] },
+  });
+  await enterText('Name', 'Mimi');
+
+  await pressControl('Save');
+
+  await waitFor(() =>
+    expect(server.listRecords('child')).toMatchObject([{ name: 'Mimi' }]),
   );
 });
 

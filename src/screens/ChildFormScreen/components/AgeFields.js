@@ -5,14 +5,18 @@ import { getAgeMonths, suggestEnvironment } from '../../../domain';
 import { selectToday } from '../../../state';
 import { strings } from '../../../translations';
 
-export function AgeFields({ disabled }) {
+export function AgeFields({ savedBirthDate, disabled }) {
   const today = useSelector(selectToday);
   const { field: environment } = useController({ name: 'environment' });
   const { field: birthDate, fieldState } = useController({
     name: 'birthDate',
     rules: {
       required: strings.children.birthDateRequired,
-      validate: date => date <= today || strings.children.birthDateInFuture,
+      // A member in a later time zone may have saved a date that is still ahead here.
+      validate: date =>
+        date <= today ||
+        date === savedBirthDate ||
+        strings.children.birthDateInFuture,
     },
   });
   const hasValidDate = birthDate.value !== null && birthDate.value <= today;

@@ -61,7 +61,7 @@ export function ChildForm({ child, onDelete }) {
         enterKeyHint="done"
         readOnly={isReadOnly}
       />
-      <AgeFields disabled={isReadOnly} />
+      <AgeFields savedBirthDate={child?.birthDate} disabled={isReadOnly} />
       <SchoolHoursFields disabled={isReadOnly} />
       {child && isOwner && (
         <Button
