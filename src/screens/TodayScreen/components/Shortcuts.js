@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Icon } from '../../../components';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useIsTablet } from '../../../hooks/useIsTablet';
 import { SpotIllustration } from '../../../illustrations';
 import { spacing } from '../../../theme';
@@ -33,6 +34,7 @@ const SHORTCUTS = [
 export function Shortcuts() {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[styles.row, isTablet && styles.tabletRow]}>
       {SHORTCUTS.map(({ routeName, label, icon, color, illustration }) => (
@@ -40,7 +42,11 @@ export function Shortcuts() {
           key={routeName}
           aria-label={label}
           onPress={() => navigation.navigate(routeName)}
-          style={[styles.shortcut, isTablet && styles.tabletShortcut]}
+          style={[
+            styles.shortcut,
+            !isLargeText && styles.equalWidth,
+            isTablet && styles.tabletShortcut,
+          ]}
         >
           {isTablet ? (
             <SpotIllustration name={illustration} size={128} />
@@ -56,12 +62,12 @@ export function Shortcuts() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  shortcut: { flexGrow: 1, minWidth: '28%', gap: 6, padding: spacing.md },
+  shortcut: { flexGrow: 1, gap: 6, padding: spacing.md },
+  equalWidth: { flexBasis: 0, paddingRight: 0 },
   tabletRow: { gap: spacing.md },
   tabletShortcut: {
-    flexBasis: 0,
-    minWidth: 0,
     alignItems: 'center',
+    paddingLeft: 0,
     paddingBottom: spacing.lg,
   },
 });
