@@ -2,8 +2,10 @@ const { emptyStates } = require('./emptyStates');
 const { exercises } = require('./exercises');
 const { failures } = require('./failures');
 const { freePlan } = require('./freePlan');
+const { fullFamily } = require('./fullFamily');
 const { largeInputs } = require('./largeInputs');
 const { loadingStates } = require('./loadingStates');
+const { missingRecords } = require('./missingRecords');
 const { onboarding } = require('./onboarding');
 const { sampleFamily } = require('./sampleFamily');
 const { subscription } = require('./subscription');
@@ -22,6 +24,8 @@ const SCENARIOS = {
   onboarding,
   freePlan,
   exercises,
+  missingRecords,
+  fullFamily,
 };
 
 module.exports = { SCENARIOS };
