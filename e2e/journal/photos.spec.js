@@ -52,7 +52,7 @@ const expectUploadedPhoto = account =>
     })
     .toMatchObject([{ photoState: 'uploaded' }]);
 
-test('a photo saved offline is pending, and uploads once the phone is online', async ({
+test('acceptance check 7: a photo saved offline is pending, and uploads once the phone is online', async ({
   openPhone,
 }) => {
   const { owner } = await createFamily();
@@ -67,7 +67,7 @@ test('a photo saved offline is pending, and uploads once the phone is online', a
   await expect(getVisibleText(phone, /upload/i)).toBeHidden();
 });
 
-test('a pending photo survives a restart while offline', async ({
+test('acceptance check 7: a pending photo survives a restart while offline', async ({
   openPhone,
 }) => {
   const { owner } = await createFamily();
