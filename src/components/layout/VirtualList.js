@@ -13,11 +13,13 @@ const OVERRIDE_PROPS = { initialDrawBatchSize: 12 };
  */
 export function VirtualList(listProps) {
   const [hasScrolled, setHasScrolled] = useState(false);
+  // At the top of a list, FlashList also mounts rows for the header's height beyond the viewport.
+  const initialDrawDistance = listProps.ListHeaderComponent
+    ? 0
+    : INITIAL_DRAW_DISTANCE;
   return (
     <FlashList
-      drawDistance={
-        hasScrolled ? SCROLLING_DRAW_DISTANCE : INITIAL_DRAW_DISTANCE
-      }
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : initialDrawDistance}
       onScroll={() => setHasScrolled(true)}
       overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { VirtualList } from './VirtualList';
 
@@ -9,17 +9,30 @@ const renderRow = ({ item }) => <Text>{item}</Text>;
 
 jest.useFakeTimers();
 
-async function renderList() {
+async function renderList(listProps) {
   render(
-    <VirtualList testID="list" data={ROW_LABELS} renderItem={renderRow} />,
+    <VirtualList
+      testID="list"
+      data={ROW_LABELS}
+      renderItem={renderRow}
+      {...listProps}
+    />,
   );
   await screen.findByText('Row 9');
+  // FlashList mounts the rows of its draw distance after the first paint.
+  await act(() => jest.runOnlyPendingTimersAsync());
 }
 
 test('a new list mounts little more than the visible rows', async () => {
   await renderList();
 
   expect(screen.queryByText('Row 11')).toBeNull();
+});
+
+test('a new list with a header mounts only the rows of one viewport', async () => {
+  await renderList({ ListHeaderComponent: <Text>Header</Text> });
+
+  expect(screen.queryByText('Row 10')).toBeNull();
 });
 
 test('the first scroll mounts the rows further ahead', async () => {
