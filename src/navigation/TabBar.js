@@ -1,47 +1,69 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { AppText, Icon, Touchable } from '../components';
 import { createStyles, maxContentWidth, spacing } from '../theme';
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+// The tab bar renders on every navigation, and twice when the tab changes.
+const TabButton = memo(function TabButton({
+  routeKey,
+  routeName,
+  title,
+  iconName,
+  isSelected,
+  navigation,
+}) {
   const styles = useStyles();
+  const color = isSelected ? 'accent' : 'textMuted';
 
-  function selectTab(route, isSelected) {
+  function selectTab() {
     // A nested stack listens for this event to return to its first screen.
     navigation.emit({
       type: 'tabPress',
-      target: route.key,
+      target: routeKey,
       canPreventDefault: true,
     });
     if (!isSelected) {
-      navigation.navigate(route.name);
+      navigation.navigate(routeName);
     }
   }
 
+  return (
+    <Touchable
+      role="tab"
+      aria-label={title}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <Icon
+        name={isSelected ? iconName : `${iconName}-outline`}
+        size={25}
+        color={color}
+      />
+      <AppText variant="tab" color={color} allowFontScaling={false}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+});
+
+export function TabBar({ state, descriptors, navigation, insets }) {
+  const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const { title, iconName } = descriptors[route.key].options;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'textMuted';
           return (
-            <Touchable
+            <TabButton
               key={route.key}
-              role="tab"
-              aria-label={title}
-              aria-selected={isSelected}
-              onPress={() => selectTab(route, isSelected)}
-              style={styles.tab}
-            >
-              <Icon
-                name={isSelected ? iconName : `${iconName}-outline`}
-                size={25}
-                color={color}
-              />
-              <AppText variant="tab" color={color} allowFontScaling={false}>
-                {title}
-              </AppText>
-            </Touchable>
+              routeKey={route.key}
+              routeName={route.name}
+              title={title}
+              iconName={iconName}
+              isSelected={index === state.index}
+              navigation={navigation}
+            />
           );
         })}
       </View>
