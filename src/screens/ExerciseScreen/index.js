@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { useToastSuppression } from '../../components';
 import { loadExercise } from '../../exercises/registry';
@@ -10,6 +10,7 @@ import { useGuardedExit } from './hooks/useGuardedExit';
 export function ExerciseScreen({ route }) {
   const { exerciseId } = route.params;
   const dispatch = useDispatch();
+  const definition = useMemo(() => loadExercise(exerciseId), [exerciseId]);
   const relatedActivity = useRelatedActivity(exerciseId);
   const exitScreen = useGuardedExit();
   useToastSuppression();
@@ -20,7 +21,7 @@ export function ExerciseScreen({ route }) {
 
   return (
     <ExercisePlayer
-      definition={loadExercise(exerciseId)}
+      definition={definition}
       relatedActivity={relatedActivity}
       onExit={exitScreen}
     />

@@ -1,25 +1,14 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  AppText,
-  Chip,
-  ChipRow,
-  Screen,
-  ScreenHeader,
-  VirtualList,
-} from '../../components';
-import { exerciseKinds, exerciseSummaries } from '../../exercises/registry';
-import { useColumnCount } from '../../hooks/useColumnCount';
+import { Chip, ChipRow, Screen, ScreenHeader } from '../../components';
+import { exerciseKinds } from '../../exercises/registry';
 import { spacing } from '../../theme';
 import { strings } from '../../translations';
-import { ExerciseTile } from './components/ExerciseTile';
+import { ExerciseGrid } from './components/ExerciseGrid';
 import { RelatedActivityLink } from './components/RelatedActivityLink';
 import { KIND_AREAS } from './kindAreas';
 
-const TILE_MARGIN = spacing.md / 2;
-
 export function ExercisesScreen({ navigation }) {
-  const columnCount = useColumnCount();
   const [selectedKind, setSelectedKind] = useState(null);
   const [lastOpenedId, setLastOpenedId] = useState(null);
 
@@ -55,31 +44,11 @@ export function ExercisesScreen({ navigation }) {
           ))}
         </ChipRow>
       </View>
-      <VirtualList
+      <ExerciseGrid
         // Remounting returns the list to its top.
         key={selectedKind}
-        data={exerciseSummaries.filter(
-          ({ kind }) => !selectedKind || kind === selectedKind,
-        )}
-        renderItem={({ item }) => (
-          <ExerciseTile
-            exerciseId={item.id}
-            onOpen={openExercise}
-            style={styles.tile}
-          />
-        )}
-        keyExtractor={({ id }) => id}
-        numColumns={columnCount}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <AppText
-            variant="bodySmall"
-            color="textMuted"
-            style={styles.introduction}
-          >
-            {strings.exercises.introduction}
-          </AppText>
-        }
+        kind={selectedKind}
+        onOpen={openExercise}
       />
       {lastOpenedId && (
         <RelatedActivityLink
@@ -93,10 +62,4 @@ export function ExercisesScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xs },
-  list: {
-    paddingHorizontal: spacing.screen - TILE_MARGIN,
-    paddingBottom: spacing.lg,
-  },
-  introduction: { margin: TILE_MARGIN },
-  tile: { margin: TILE_MARGIN },
 });

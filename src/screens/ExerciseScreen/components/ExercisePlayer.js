@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components';
@@ -20,7 +21,12 @@ const MIN_REGULAR_HEIGHT = 700;
 /** Larger text would shrink the stage, and with it the child's touch targets. */
 const MAX_FONT_SCALE = 1.3;
 
-export function ExercisePlayer({ definition, relatedActivity, onExit }) {
+// Registering the exit guard renders the screen a second time.
+export const ExercisePlayer = memo(function ExercisePlayer({
+  definition,
+  relatedActivity,
+  onExit,
+}) {
   const { id, Engine, parts } = definition;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -98,7 +104,7 @@ export function ExercisePlayer({ definition, relatedActivity, onExit }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   screen: {

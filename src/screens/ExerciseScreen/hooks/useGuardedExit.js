@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 
 /** Blocks Android's Back and every other removal of the screen. Returns the function that leaves it. */
 export function useGuardedExit() {
@@ -12,8 +12,8 @@ export function useGuardedExit() {
     }
   });
 
-  return function exitScreen() {
+  return useCallback(() => {
     isExitAllowedRef.current = true;
     navigation.goBack();
-  };
+  }, [navigation]);
 }
