@@ -49,7 +49,7 @@ export function formatWeekRange(weekStart) {
   const monday = dayjs(weekStart);
   const sunday = monday.add(6, 'day');
   const formatRange = dateFormat =>
-    `${monday.format(dateFormat)} – ${sunday.format(monday.isSame(sunday, 'month') ? day : dateFormat)}`;
+    `${monday.format(dateFormat)}\u00A0– ${sunday.format(monday.isSame(sunday, 'month') ? day : dateFormat)}`;
   const longRange = formatRange(monthAndDay);
   return longRange.length <= MAX_WEEK_RANGE_LENGTH
     ? longRange

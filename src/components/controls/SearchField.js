@@ -29,7 +29,7 @@ export function SearchField({ label, value, onChangeText, autoFocus }) {
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={maxCompactFontScale}
-        style={styles.input}
+        style={[styles.input, value === '' && styles.emptyInput]}
       />
       {value !== '' && (
         <IconButton
@@ -62,4 +62,5 @@ const useStyles = createStyles(({ colors }) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  emptyInput: { marginRight: spacing.md },
 }));

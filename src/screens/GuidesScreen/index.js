@@ -30,6 +30,7 @@ export function GuidesScreen({ navigation }) {
   const isTablet = useIsTablet();
   const isLargeText = useIsLargeText();
   const [topic, setTopic] = useState('hard_moments');
+  const columnCount = isTablet && fontScale < MAX_GRID_FONT_SCALE ? 2 : 1;
 
   const renderGuide = ({ item: guide }) => (
     <Card
@@ -59,7 +60,7 @@ export function GuidesScreen({ navigation }) {
       <VirtualList
         data={guides.filter(guide => guide.topic === topic)}
         renderItem={renderGuide}
-        numColumns={isTablet && fontScale < MAX_GRID_FONT_SCALE ? 2 : 1}
+        numColumns={columnCount}
         keyExtractor={guide => guide.id}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
@@ -77,7 +78,13 @@ export function GuidesScreen({ navigation }) {
           guidesStatus === 'error' ? (
             <LoadErrorState />
           ) : (
-            <Skeleton height={108} rowCount={4} />
+            <View style={styles.skeleton}>
+              <Skeleton
+                height={isTablet ? 140 : 108}
+                rowCount={4}
+                columnCount={columnCount}
+              />
+            </View>
           )
         }
         ListFooterComponent={
@@ -115,5 +122,6 @@ const styles = StyleSheet.create({
     padding: 10,
   },
   text: { flex: 1, gap: 2 },
+  skeleton: { paddingHorizontal: CARD_MARGIN },
   disclaimer: { paddingHorizontal: CARD_MARGIN, paddingTop: spacing.sm },
 });

@@ -28,7 +28,8 @@ export function SettingsScreen({ navigation }) {
           leading={<Avatar name={user.displayName} size={56} />}
           title={user.displayName}
           description={[
-            user.email,
+            // The zero-width space lets a long address wrap before its domain.
+            user.email?.replace('@', '\u200B@'),
             strings.settings.signedInWith[user.authProvider],
           ]
             .filter(Boolean)

@@ -1,6 +1,7 @@
 export const drafts = {
   statuses: { stored: 'Draft kept', failed: 'No space to keep this draft' },
   continue: 'Continue your draft',
+  orphanedTitle: 'Your unfinished edit',
   discard: 'Discard draft',
   discardTitle: 'Discard this draft?',
   discardMessage:

@@ -5,7 +5,7 @@ export const family = {
   summary: (childCount, memberCount) =>
     childCount === 0
       ? formatCount(memberCount, 'member')
-      : `${formatCount(childCount, 'child', 'children')} · ${formatCount(memberCount, 'member')}`,
+      : `${formatCount(childCount, 'child', 'children')} · ${formatCount(memberCount, 'member').replace(' ', '\u00A0')}`,
 
   children: 'Children',
   profile: 'Profile',

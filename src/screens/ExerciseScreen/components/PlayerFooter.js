@@ -66,7 +66,7 @@ function RelatedActivityPicture({ activity }) {
           variant="caption"
           color="textMuted"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={1}
         >
           {strings.exercises.realMaterialsShort}
         </AppText>

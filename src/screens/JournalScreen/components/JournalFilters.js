@@ -25,7 +25,7 @@ export function JournalFilters({ filters, onChange }) {
         onChangeText={query => onChange({ query })}
       />
       <View>
-        <ChipRow>
+        <ChipRow wrapsOnTablet>
           {AREAS.map(area => (
             <Chip
               key={area}
@@ -35,7 +35,7 @@ export function JournalFilters({ filters, onChange }) {
             />
           ))}
         </ChipRow>
-        <ChipRow>
+        <ChipRow wrapsOnTablet>
           <Chip
             icon="image-outline"
             label={strings.journal.withPhoto}

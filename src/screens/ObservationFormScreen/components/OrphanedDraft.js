@@ -7,6 +7,7 @@ import {
   EmptyState,
   HistoryLoadingState,
   Screen,
+  SectionHeader,
 } from '../../../components';
 import { getObservationDraftKey } from '../../../domain';
 import { selectIsHistoryLoaded } from '../../../state';
@@ -34,10 +35,13 @@ export function OrphanedDraft({ observationId, draft }) {
         <HistoryLoadingState />
       )}
       {draft && (
-        <Card>
-          <AppText selectable>{draft.note}</AppText>
-          <CopyButton text={draft.note} />
-        </Card>
+        <>
+          <SectionHeader title={strings.drafts.orphanedTitle} />
+          <Card>
+            <AppText selectable>{draft.note}</AppText>
+            <CopyButton text={draft.note} />
+          </Card>
+        </>
       )}
     </Screen>
   );
