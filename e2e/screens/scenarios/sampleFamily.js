@@ -48,7 +48,7 @@ const sampleFamily = {
     DeleteAccount: [tap('Back'), tap('Delete account')],
     'DeleteAccount-sheet': [tap('Delete my account')],
     Exercises: [tap('Close'), tap('Back'), tapTab('Exercises')],
-    Exercise: [tap(/^Trace s, r/)],
+    Exercise: [tap(/^Trace c, m/)],
   },
 };
 
