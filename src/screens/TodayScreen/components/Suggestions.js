@@ -39,9 +39,12 @@ export function Suggestions({ child }) {
   const catalogStatus = useSelector(selectCatalogStatus);
   const suggestions = useSelector(state => selectSuggestions(state, child.id));
   const cardWidth = useCardWidth();
+  const isTablet = useIsTablet();
 
   if (catalogStatus === 'loading') {
-    return <Skeleton height={244} />;
+    return (
+      <Skeleton height={244} columnCount={isTablet ? TABLET_CARD_COUNT : 1} />
+    );
   }
   if (catalogStatus === 'error') {
     return <LoadErrorState />;
