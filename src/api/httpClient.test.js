@@ -80,6 +80,11 @@ it('converts Retry-After to milliseconds', async () => {
 
 it('revalidates content with its ETag', async () => {
   const { api, getHeaders } = createApiWithResponse({ status: 304 });
-  expect(await api.getContent('catalog', 'W/"1"')).toBeNull();
+  await api.getContent('catalog', 'W/"1"');
   expect(getHeaders().get('If-None-Match')).toBe('W/"1"');
+});
+
+it('returns null for content that is not modified', async () => {
+  const { api } = createApiWithResponse({ status: 304 });
+  expect(await api.getContent('catalog', 'W/"1"')).toBeNull();
 });

@@ -103,7 +103,18 @@ it.each([
   expect(listSuggestions(overrides)).toEqual([]);
 });
 
-it('takes the three highest scores and breaks ties by catalog order', () => {
+it('breaks ties by catalog order', () => {
+  const suggestions = listSuggestions({
+    activities: ['b', 'c', 'a'].map(id => buildActivity({ id })),
+  });
+  expect(suggestions.map(({ activity }) => activity.id)).toEqual([
+    'b',
+    'c',
+    'a',
+  ]);
+});
+
+it('takes the three highest scores', () => {
   const suggestions = listSuggestions({
     activities: ['a', 'b', 'c', 'd'].map(id => buildActivity({ id })),
     readinessMarks: [buildReadinessMark({ activityId: 'd' })],

@@ -126,16 +126,26 @@ test('releases the decoded images', async () => {
   expect(unreleasedObjects.size).toBe(0);
 });
 
-test('rejects a file that cannot be decoded, and releases its context', async () => {
-  setPickerResponse({ assets: [{ uri: 'file:///tmp/truncated' }] });
-  ImageManipulator.manipulate.mockReturnValue(
-    createSharedObject({
-      renderAsync: () => Promise.reject(new Error('Could not load the image')),
-    }),
-  );
+describe('a file that cannot be decoded', () => {
+  beforeEach(() => {
+    setPickerResponse({ assets: [{ uri: 'file:///tmp/truncated' }] });
+    ImageManipulator.manipulate.mockReturnValue(
+      createSharedObject({
+        renderAsync: () =>
+          Promise.reject(new Error('Could not load the image')),
+      }),
+    );
+  });
 
-  await expect(pickPhoto('library')).rejects.toThrow('Could not load');
-  expect(unreleasedObjects.size).toBe(0);
+  test('rejects with the decoding error', async () => {
+    await expect(pickPhoto('library')).rejects.toThrow('Could not load');
+  });
+
+  test('releases its context', async () => {
+    await expect(pickPhoto('library')).rejects.toThrow();
+
+    expect(unreleasedObjects.size).toBe(0);
+  });
 });
 
 test.each([

@@ -88,15 +88,24 @@ describe('a 401', () => {
     expect(listSentNotes(server)).toEqual(['Unsent one', 'Unsent two']);
   });
 
-  it('neither shows nor sends the queue when another user signs in', async () => {
-    const { dispatch, select, server } = await createExpiredSession();
-    server.user = buildUser({ id: 'user-2' });
-    await dispatch(signIn('google'));
-    await dispatch(synchronize());
+  async function signInAnotherUser() {
+    const runtime = await createExpiredSession();
+    runtime.server.user = buildUser({ id: 'user-2' });
+    await runtime.dispatch(signIn('google'));
+    await runtime.dispatch(synchronize());
+    return runtime;
+  }
+
+  it('hides the unsent text when another user signs in', async () => {
+    const { select } = await signInAnotherUser();
     expect(select(createObservationsSelector())).toMatchObject([
       { note: 'Synchronized' },
     ]);
     expect(select(selectDraft, 'new')).toBeNull();
+  });
+
+  it('does not send the queue when another user signs in', async () => {
+    const { server } = await signInAnotherUser();
     expect(listSentNotes(server)).toEqual([]);
   });
 

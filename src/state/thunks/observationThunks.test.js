@@ -73,19 +73,29 @@ describe('createObservation', () => {
     expect(select(selectDraft, 'new')).toBeNull();
   });
 
-  it('keeps the draft and shows no note when the disk write fails', async () => {
-    const runtime = await createTestRuntime();
-    await runtime.dispatch(saveDraft('new', NOTE));
-    jest
-      .spyOn(runtime.services.keyValueStorage, 'multiSet')
-      .mockRejectedValue(new Error('Disk full'));
-    await expect(
-      runtime.dispatch(createObservation(NOTE, { draftKey: 'new' })),
-    ).rejects.toMatchObject({
-      code: 'storage_error',
+  describe('when the disk write fails', () => {
+    async function createRuntimeAfterFailedSave() {
+      const runtime = await createTestRuntime();
+      await runtime.dispatch(saveDraft('new', NOTE));
+      jest
+        .spyOn(runtime.services.keyValueStorage, 'multiSet')
+        .mockRejectedValue(new Error('Disk full'));
+      await expect(
+        runtime.dispatch(createObservation(NOTE, { draftKey: 'new' })),
+      ).rejects.toMatchObject({
+        code: 'storage_error',
+      });
+      return runtime;
+    }
+
+    it('shows no note', async () => {
+      expect(listNotes(await createRuntimeAfterFailedSave())).toEqual([]);
     });
-    expect(listNotes(runtime)).toEqual([]);
-    expect(runtime.select(selectDraft, 'new')).toEqual(NOTE);
+
+    it('keeps the draft', async () => {
+      const { select } = await createRuntimeAfterFailedSave();
+      expect(select(selectDraft, 'new')).toEqual(NOTE);
+    });
   });
 
   it('refuses a read-only child', async () => {
