@@ -62,6 +62,11 @@ const lapsePlus =
   (_page, { owner }) =>
     api.lapsePlus(owner);
 
+const deleteObservation =
+  () =>
+  (_page, { owner, observation }) =>
+    owner.request('DELETE', `/observations/${observation.id}`);
+
 const createJpeg = () =>
   sharp({
     create: { width: 1600, height: 1200, channels: 3, background: '#8FB7A0' },
@@ -102,6 +107,7 @@ async function runScenario(
 module.exports = {
   attachPhoto,
   createJpeg,
+  deleteObservation,
   fill,
   focusField,
   interceptRequests,

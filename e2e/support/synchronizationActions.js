@@ -1,5 +1,5 @@
-// User actions for the synchronization property test. Each one records the outcome that
-// it expects in `phone.expected`, and can be repeated after a crash interrupts it.
+// User actions for the synchronization property test and the fault tests. Each one records
+// any outcome that it expects in `phone.expected`, and can be repeated after a crash.
 const state = require('../../src/state');
 
 const WEEK_START = '2027-01-04';

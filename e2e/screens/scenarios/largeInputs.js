@@ -7,6 +7,7 @@ const {
 } = require('../../support/api');
 const {
   createJpeg,
+  deleteObservation,
   rejectRequests,
   setOffline,
   signInAs,
@@ -32,14 +33,14 @@ async function createRecords() {
     activityId: 'object-picture-matching',
   });
   for (let index = 0; index < GROWTH_RECORD_COUNT; index += 1) {
-    const share = Math.sqrt(1 - index / GROWTH_RECORD_COUNT);
+    const growthFraction = Math.sqrt(1 - index / GROWTH_RECORD_COUNT);
     await owner.request('POST', '/growth-records', {
       childId: child.id,
       date: dayjs()
         .subtract(5 * index, 'day')
         .format('YYYY-MM-DD'),
-      heightCm: 55 + 40 * share,
-      weightKg: 5 + 9 * share,
+      heightCm: 55 + 40 * growthFraction,
+      weightKg: 5 + 9 * growthFraction,
     });
   }
   return { owner, member, observation };
@@ -50,9 +51,6 @@ async function uploadPhoto(_page, { member, observation }) {
   body.append('file', new Blob([await createJpeg()], { type: 'image/jpeg' }));
   await member.request('POST', `/observations/${observation.id}/photo`, body);
 }
-
-const deleteObservation = (_page, { owner, observation }) =>
-  owner.request('DELETE', `/observations/${observation.id}`);
 
 /** Names of 40 characters and a long growth history. */
 const largeInputs = {
@@ -96,7 +94,7 @@ const largeInputs = {
     ],
     'Observation-deleted': [
       setOffline(false),
-      deleteObservation,
+      deleteObservation(),
       waitForText('This note is gone'),
     ],
   },

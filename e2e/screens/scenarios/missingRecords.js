@@ -4,6 +4,7 @@ const {
   createFamily,
 } = require('../../support/api');
 const {
+  deleteObservation,
   fill,
   interceptRequests,
   rejectRequests,
@@ -23,9 +24,6 @@ async function createRecords() {
   });
   return { owner, member, child, observation };
 }
-
-const deleteObservation = (_page, { owner, observation }) =>
-  owner.request('DELETE', `/observations/${observation.id}`);
 
 const deleteChild = (_page, { owner, child }) =>
   owner.request('DELETE', `/children/${child.id}`);
@@ -57,7 +55,7 @@ const missingRecords = {
       fill('Note', 'Watered the fern, then dried the floor by herself.'),
       waitForText('Draft kept'),
       tap('Close'),
-      deleteObservation,
+      deleteObservation(),
       tap('Open the journal'),
       tap(/^Continue your draft/),
       waitForText('This note is gone'),
