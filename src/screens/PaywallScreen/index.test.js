@@ -75,7 +75,7 @@ test('Plus bought on another phone opens nextRoute', async () => {
 });
 
 test.each([
-  ['cancelled', /Purchase cancelled/],
+  ['cancelled', /Purchase canceled/],
   ['refused', /didn’t accept the payment/],
   ['unavailable', /can’t be reached/],
 ])(

@@ -42,7 +42,7 @@ export const plus = {
     message: 'When your family’s owner subscribes, it opens for you too.',
   },
   outcomes: {
-    cancelled: 'Purchase cancelled. You weren’t charged.',
+    cancelled: 'Purchase canceled. You weren’t charged.',
     refused:
       'The store didn’t accept the payment. Check your payment method, then try again.',
     unavailable: 'The store can’t be reached right now. You weren’t charged.',
