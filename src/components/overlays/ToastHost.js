@@ -72,7 +72,13 @@ function ToastBar({ message, actionLabel, onAction }) {
   }
 
   return (
-    <View style={[styles.container, isRaised && styles.raisedContainer]}>
+    <View
+      style={[
+        styles.container,
+        isRaised && styles.raisedContainer,
+        !onAction && styles.untouchableContainer,
+      ]}
+    >
       <View role="status" style={styles.bar}>
         <AppText
           variant="bodySmall"
@@ -126,6 +132,8 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingHorizontal: spacing.screen,
   },
   raisedContainer: { marginBottom: FLOATING_BUTTON_OFFSET },
+  // A toast slides across the footer and the tab bar, and would take a tap meant for them.
+  untouchableContainer: { pointerEvents: 'none' },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
